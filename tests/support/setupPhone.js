@@ -1,0 +1,2 @@
+// The Firebase SDK looks up fetch on `self`.
+globalThis.self = globalThis;
