@@ -1,0 +1,19 @@
+import { createEmitter } from './emitter';
+import type { AppLifecycle } from '@/services/device/types';
+
+export interface FakeAppLifecycle extends AppLifecycle {
+  emitForeground: () => void;
+  emitBackground: () => void;
+}
+
+export function createFakeAppLifecycle(): FakeAppLifecycle {
+  const foregroundEvents = createEmitter<void>();
+  const backgroundEvents = createEmitter<void>();
+
+  return {
+    onForeground: foregroundEvents.addListener,
+    onBackground: backgroundEvents.addListener,
+    emitForeground: () => foregroundEvents.emitValue(),
+    emitBackground: () => backgroundEvents.emitValue(),
+  };
+}
