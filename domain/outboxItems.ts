@@ -71,7 +71,8 @@ export const refusalSchema = v.object({
     v.string(),
     v.fallback(v.picklist([...REFUSAL_REASONS, 'rulesDenied']), 'invalidRequest'),
   ),
-  conflictingAbsence: v.optional(absenceSummarySchema),
+  // The Functions SDK encodes undefined as null, which must not invalidate the refusal.
+  conflictingAbsence: v.fallback(v.optional(absenceSummarySchema), undefined),
 });
 export type Refusal = v.InferOutput<typeof refusalSchema>;
 
