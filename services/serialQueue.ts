@@ -1,0 +1,12 @@
+type RunSerially = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs tasks one at a time, in call order, also after one has failed. */
+export function createSerialQueue(): RunSerially {
+  let previousTask: Promise<unknown> = Promise.resolve();
+
+  return (task) => {
+    const result = previousTask.then(task);
+    previousTask = result.catch(() => undefined);
+    return result;
+  };
+}
