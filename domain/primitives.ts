@@ -33,6 +33,8 @@ export const instantSchema = v.pipe(
   v.string(),
   v.check(isInstant, 'Expected an ISO 8601 date and time with an offset'),
   v.transform((text) => new Date(text).toISOString()),
+  // The offset can move the year out of range, and the stored value would then fail this schema.
+  v.regex(/^[12]/, 'Expected a UTC year from 1000 to 2999'),
 );
 
 export const calendarDateSchema = v.pipe(
