@@ -25,9 +25,31 @@ function parseMessage(notification: Notifications.Notification): PushMessage | n
   return result.success ? { title: title ?? '', body: body ?? '', data: result.output } : null;
 }
 
+async function unregister(): Promise<void> {
+  await Promise.all([
+    Notifications.dismissAllNotificationsAsync(),
+    Notifications.unregisterForNotificationsAsync(),
+  ]);
+}
+
+/** The native module also emits the current token each time it is fetched. */
+function onTokenChange(handler: (registration: PushRegistration) => void): Unsubscribe {
+  const subscription = Notifications.addPushTokenListener((token) =>
+    handler(createRegistration(token)),
+  );
+  return () => subscription.remove();
+}
+
+function onMessage(handler: (message: PushMessage) => void): Unsubscribe {
+  const subscription = Notifications.addNotificationReceivedListener((notification) => {
+    const message = parseMessage(notification);
+    if (message) handler(message);
+  });
+  return () => subscription.remove();
+}
+
 export function createPushGateway(localization: Localization): PushGateway {
   let hasPrompted = false;
-  let registeredToken: string | null = null;
   let lastOpenedDeliveryId: string | null = null;
 
   Notifications.setNotificationHandler({
@@ -35,8 +57,8 @@ export function createPushGateway(localization: Localization): PushGateway {
   });
 
   async function getPermission(): Promise<PermissionState> {
-    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (status === Notifications.PermissionStatus.GRANTED) {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) {
       return (await isAndroidChannelBlocked()) ? 'denied' : 'granted';
     }
     // Android 13+ reports `denied` with `canAskAgain` both before the first prompt and after one
@@ -44,42 +66,18 @@ export function createPushGateway(localization: Localization): PushGateway {
     return canAskAgain && !hasPrompted ? 'undetermined' : 'denied';
   }
 
+  async function promptIfUndetermined(): Promise<void> {
+    if ((await getPermission()) !== 'undetermined') return;
+    await Notifications.requestPermissionsAsync();
+    hasPrompted = true;
+  }
+
   async function register(): Promise<PushRegistration | null> {
     await ensureAndroidChannel(localization);
-    if ((await getPermission()) === 'undetermined') {
-      await Notifications.requestPermissionsAsync();
-      hasPrompted = true;
-    }
+    await promptIfUndetermined();
     if ((await getPermission()) !== 'granted') return null;
 
-    const registration = createRegistration(await Notifications.getDevicePushTokenAsync());
-    registeredToken = registration.token;
-    return registration;
-  }
-
-  async function unregister(): Promise<void> {
-    registeredToken = null;
-    await Promise.all([
-      Notifications.dismissAllNotificationsAsync(),
-      Notifications.unregisterForNotificationsAsync(),
-    ]);
-  }
-
-  function onTokenChange(handler: (registration: PushRegistration) => void): Unsubscribe {
-    const subscription = Notifications.addPushTokenListener((token) => {
-      const registration = createRegistration(token);
-      // The native module also emits the token that `register` has just fetched.
-      if (registration.token !== registeredToken) handler(registration);
-    });
-    return () => subscription.remove();
-  }
-
-  function onMessage(handler: (message: PushMessage) => void): Unsubscribe {
-    const subscription = Notifications.addNotificationReceivedListener((notification) => {
-      const message = parseMessage(notification);
-      if (message) handler(message);
-    });
-    return () => subscription.remove();
+    return createRegistration(await Notifications.getDevicePushTokenAsync());
   }
 
   function onOpen(handler: (data: PushData) => void): Unsubscribe {

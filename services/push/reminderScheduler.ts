@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 import { ensureAndroidChannel } from './androidChannel';
 import type { Reminder, ReminderScheduler } from './types';
 import { ANDROID_CHANNEL_ID } from '@/domain/pushMessages';
+import { createSerialRunner } from '@/services/async/serialRunner';
 import type { Clock, Localization } from '@/services/device/types';
-import { createSerialQueue } from '@/services/serialQueue';
 
 // The limit of iOS. Applying it on Android too keeps the app below the system's alarm limit.
 const MAX_SCHEDULED_REMINDERS = 64;
@@ -53,7 +53,7 @@ export function createReminderScheduler(
   localization: Localization,
   clock: Clock,
 ): ReminderScheduler {
-  const runSerially = createSerialQueue();
+  const runSerially = createSerialRunner();
 
   async function applyReminders(allReminders: Reminder[]): Promise<void> {
     const requests = await Notifications.getAllScheduledNotificationsAsync();

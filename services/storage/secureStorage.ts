@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 import type { SecureStorage } from './types';
-import { createSerialQueue } from '@/services/serialQueue';
+import { createSerialRunner } from '@/services/async/serialRunner';
 
 // Some iOS releases reject values over 2,048 bytes, and a code point takes up to 4 in UTF-8.
 const MAX_CHUNK_CODE_POINTS = 500;
@@ -96,7 +96,7 @@ async function removeValue(key: string): Promise<void> {
  * switches the header to it, so a process killed mid-write leaves the old or the new value.
  */
 export function createSecureStorage(): SecureStorage {
-  const runSerially = createSerialQueue();
+  const runSerially = createSerialRunner();
 
   return {
     getItem: (key) => runSerially(() => readValue(key)),

@@ -1,0 +1,38 @@
+import { deleteApp, getApps } from 'firebase/app';
+import { doc, writeBatch } from 'firebase/firestore';
+import { createFirebaseClients } from './firebaseClients';
+import { createMemoryStorage } from '@/dev/fakes/memoryStorage';
+import { FUNCTIONS_REGION } from '@/domain/requests';
+
+const OPTIONS = { apiKey: 'api-key', projectId: 'demo-project', appId: 'app-id' };
+
+afterEach(() => Promise.all(getApps().map(deleteApp)));
+
+it('looks for the signed-in user in secure storage', async () => {
+  const secureStorage = createMemoryStorage();
+  const getItem = jest.spyOn(secureStorage, 'getItem');
+
+  await createFirebaseClients(OPTIONS, secureStorage).auth.authStateReady();
+
+  expect(getItem).toHaveBeenCalledWith('firebase:authUser:api-key:[DEFAULT]');
+});
+
+it('addresses the region of the deployed functions', () => {
+  const { functions } = createFirebaseClients(OPTIONS, createMemoryStorage());
+
+  expect(functions.region).toBe(FUNCTIONS_REGION);
+});
+
+it('accepts a write with an undefined field', () => {
+  const { firestore } = createFirebaseClients(OPTIONS, createMemoryStorage());
+  const batch = writeBatch(firestore);
+
+  expect(() => batch.set(doc(firestore, 'statusEvents/a'), { note: undefined })).not.toThrow();
+});
+
+it('creates separate clients for each appName', () => {
+  const firstClients = createFirebaseClients(OPTIONS, createMemoryStorage(), 'first');
+  const secondClients = createFirebaseClients(OPTIONS, createMemoryStorage(), 'second');
+
+  expect(firstClients.auth).not.toBe(secondClients.auth);
+});
