@@ -1,0 +1,87 @@
+import { getAssignmentId, isConfirmedTeamLead } from '@/domain/assignments';
+import {
+  type Assignment,
+  assignmentSchema,
+  type Signature,
+  timeEntrySchema,
+} from '@/domain/documents';
+import { type SaveSignatureRequest, saveSignatureRequestSchema } from '@/domain/requests';
+import { type CrewRecords, findMembersWithoutEntry, lockSignedEntries } from '@/domain/signatures';
+import { areWorkedTimesValid, normalizeWorkedTimes } from '@/domain/workedTimes';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Dependencies } from '../dependencies';
+import { queryByJob } from '../firestore/queries';
+import { parseOrSkipDocuments } from '../firestore/snapshots';
+import { requireCompanyDocument } from './access';
+import { type Call, parseWorkerRequest } from './calls';
+import { applyInTransaction, type RequestContext } from './idempotency';
+import { createRefusal } from './refusals';
+import { appendRevision, writeTimeEntry } from './timeEntryWrites';
+
+async function readCrewRecords(
+  transaction: Transaction,
+  firestore: Firestore,
+  teamLead: Assignment,
+): Promise<CrewRecords> {
+  const job = { id: teamLead.jobId, companyId: teamLead.companyId };
+  const [assignments, timeEntries] = await Promise.all([
+    transaction.get(queryByJob(firestore, 'assignments', job).where('answer', '==', 'accepted')),
+    transaction.get(queryByJob(firestore, 'timeEntries', job)),
+  ]);
+  return {
+    assignments: parseOrSkipDocuments(assignmentSchema, assignments.docs),
+    timeEntries: parseOrSkipDocuments(timeEntrySchema, timeEntries.docs),
+  };
+}
+
+function buildSignature(
+  request: SaveSignatureRequest,
+  teamLead: Assignment,
+): Omit<Signature, 'id'> {
+  return {
+    companyId: teamLead.companyId,
+    jobId: teamLead.jobId,
+    signerName: request.signerName,
+    strokesSvg: request.strokesSvg,
+    signedAt: request.signedAt,
+    capturedBy: teamLead.workerId,
+    signedEntries: request.signedEntries.map((entry) => ({
+      assignmentId: entry.assignmentId,
+      ...normalizeWorkedTimes(entry),
+    })),
+  };
+}
+
+async function applySignature(
+  transaction: Transaction,
+  { firestore, request, caller, target, now }: RequestContext<SaveSignatureRequest>,
+): Promise<void> {
+  const { requestId, jobId, signedEntries } = request;
+  const teamLead = requireCompanyDocument(assignmentSchema, target, caller);
+  if (!isConfirmedTeamLead(teamLead)) throw createRefusal('permissionDenied', `job ${jobId}`);
+
+  const invalidEntry = signedEntries.find((entry) => !areWorkedTimesValid(entry));
+  if (invalidEntry) {
+    throw createRefusal('invalidTimeEntry', `assignment ${invalidEntry.assignmentId}`);
+  }
+
+  const crew = await readCrewRecords(transaction, firestore, teamLead);
+  const missingIds = findMembersWithoutEntry(crew).map((member) => member.id);
+  if (missingIds.length > 0) {
+    throw createRefusal('crewEntriesMissing', `assignments ${missingIds.join(', ')}`);
+  }
+
+  transaction.create(firestore.doc(`signatures/${requestId}`), buildSignature(request, teamLead));
+  const signature = { id: requestId, signedEntries };
+  const lockedEntries = lockSignedEntries(crew, signature, teamLead, now.toISOString());
+  for (const { entry, isRevised } of lockedEntries) {
+    writeTimeEntry(transaction, firestore, entry);
+    if (isRevised) appendRevision(transaction, firestore, entry, requestId);
+  }
+}
+
+export async function saveSignature(dependencies: Dependencies, call: Call): Promise<void> {
+  const request = parseWorkerRequest(saveSignatureRequestSchema, call);
+  const targetPath = `assignments/${getAssignmentId(request.jobId, request.callerId)}`;
+  await applyInTransaction(dependencies, { request, targetPath, apply: applySignature });
+}
