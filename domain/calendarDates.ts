@@ -47,3 +47,7 @@ export function countDays(range: DateRange): number {
 export function doDateRangesOverlap(first: DateRange, second: DateRange): boolean {
   return first.from <= second.to && second.from <= first.to;
 }
+
+export function shiftMonth(month: string, monthCount: number): string {
+  return getMonth(shiftDate(month, { months: monthCount }));
+}

@@ -47,7 +47,14 @@ export const timeZoneSchema = v.pipe(
   v.check((name) => IANAZone.create(name).isValid, 'Expected an IANA time zone'),
 );
 
-export const freeTextSchema = v.pipe(v.string(), v.trim(), v.maxLength(MAX_FREE_TEXT_LENGTH));
+/** Replaces unpaired surrogates, such as half of a truncated emoji, which Firestore rejects. */
+export const trimmedTextSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.transform((text) => text.replace(/\p{Cs}/gu, '\uFFFD')),
+);
+
+export const freeTextSchema = v.pipe(trimmedTextSchema, v.maxLength(MAX_FREE_TEXT_LENGTH));
 
 export const timeSpanSchema = v.object({ start: instantSchema, end: instantSchema });
 

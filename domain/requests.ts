@@ -15,6 +15,7 @@ import {
   idSchema,
   instantSchema,
   timeSpanSchema,
+  trimmedTextSchema,
 } from './primitives';
 import { isValidStrokesSvg } from './strokesSvg';
 
@@ -29,16 +30,14 @@ const submittedTimesEntries = {
 };
 
 export const companyCodeSchema = v.pipe(
-  v.string(),
-  v.trim(),
+  trimmedTextSchema,
   v.toUpperCase(),
   v.nonEmpty(),
   v.maxLength(MAX_COMPANY_CODE_LENGTH),
 );
 
 export const signerNameSchema = v.pipe(
-  v.string(),
-  v.trim(),
+  trimmedTextSchema,
   v.minLength(MIN_SIGNER_NAME_LENGTH),
   v.maxLength(MAX_SIGNER_NAME_LENGTH),
 );

@@ -1,0 +1,23 @@
+import { getMonthRange, parseCalendarDate, shiftDate } from './calendarDates';
+import { addMilliseconds, DAY_MS, toInstant } from './instants';
+
+export const LIVE_WINDOW_DAYS = 14;
+const MAX_JOB_DAYS = 7;
+
+/** Selects jobs by their end: `from <= end < to`. */
+export interface JobWindow {
+  from: string;
+  to: string | null;
+}
+
+export function getLiveWindow(now: Date): JobWindow {
+  return { from: addMilliseconds(now.toISOString(), -LIVE_WINDOW_DAYS * DAY_MS), to: null };
+}
+
+/** Covers every job that starts in `month`, with a day on each side for time zones. */
+export function getMonthWindow(month: string): JobWindow {
+  const range = getMonthRange(month);
+  const from = shiftDate(range.from, { days: -1 });
+  const to = shiftDate(range.to, { days: MAX_JOB_DAYS + 2 });
+  return { from: toInstant(parseCalendarDate(from)), to: toInstant(parseCalendarDate(to)) };
+}
