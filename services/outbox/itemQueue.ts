@@ -10,6 +10,7 @@ import {
   type RefusedItem,
 } from '@/domain/outboxItems';
 import { listInvalidFields } from '@/domain/primitives';
+import { createSerialRunner } from '@/services/async/serialRunner';
 
 const MAX_SEND_ATTEMPTS = 5;
 const SENT_ITEM_RETENTION_MS = 5000;
@@ -50,16 +51,9 @@ export function createItemQueue(
     unreadableCount: itemStorage.unreadableCount,
   }));
   const expiryTimers = new Set<ReturnType<typeof setTimeout>>();
-  let lastOperation = Promise.resolve();
+  const runSerially = createSerialRunner();
   let isRemoving = false;
   let isDisposed = false;
-
-  function runSequentially(operation: () => Promise<void>): Promise<void> {
-    const result = lastOperation.then(operation);
-    // The caller receives the rejection through `result`; later operations still run.
-    lastOperation = result.catch(() => undefined);
-    return result;
-  }
 
   async function enqueueActions(actions: OutboxAction[]): Promise<void> {
     // A newer outbox of this worker would not load the items and would send later ones first.
@@ -146,8 +140,8 @@ export function createItemQueue(
 
   return {
     store,
-    enqueueActions: (actions) => runSequentially(() => enqueueActions(actions)),
-    removeItem: (itemId) => runSequentially(() => removeItem(itemId)),
+    enqueueActions: (actions) => runSerially(() => enqueueActions(actions)),
+    removeItem: (itemId) => runSerially(() => removeItem(itemId)),
     getSendableItem() {
       const { queuedItems, isStalled } = store.getState();
       return isStalled || isRemoving ? undefined : queuedItems[0];

@@ -3,6 +3,7 @@ import { httpsCallable } from 'firebase/functions';
 import * as v from 'valibot';
 import type { ItemSender, SendResult } from './types';
 import { type OutboxItem, refusalSchema } from '@/domain/outboxItems';
+import { getErrorCode, RULES_DENIAL_CODE } from '@/services/firebase/getErrorCode';
 import type { FirebaseClients } from '@/services/types';
 
 const CALLABLE_NAMES = {
@@ -13,16 +14,9 @@ const CALLABLE_NAMES = {
   signature: 'saveSignature',
 };
 
-// Firestore's error codes have no prefix; those of callables start with "functions/".
-const RULES_DENIAL_CODE = 'permission-denied';
 const UNAUTHENTICATED_CODES = ['unauthenticated', 'functions/unauthenticated'];
 
-const codedErrorSchema = v.object({ code: v.string() });
 const refusalErrorSchema = v.object({ details: refusalSchema });
-
-function getErrorCode(error: unknown): string {
-  return v.is(codedErrorSchema, error) ? error.code : 'unknown';
-}
 
 async function writeItem(
   { firestore, functions }: FirebaseClients,

@@ -1,0 +1,9 @@
+// The settings that Expo inlines into the app. .env.example describes them.
+declare namespace NodeJS {
+  interface ProcessEnv {
+    EXPO_PUBLIC_FIREBASE_API_KEY?: string;
+    EXPO_PUBLIC_FIREBASE_APP_ID?: string;
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID?: string;
+    EXPO_PUBLIC_SENTRY_DSN?: string;
+  }
+}
