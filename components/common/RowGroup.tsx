@@ -1,0 +1,23 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+/** A card whose rows are separated by dividers. */
+export function RowGroup({ children }: { children: ReactNode }): ReactElement {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Card style={styles.group}>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 0, paddingVertical: 0 },
+});

@@ -1,0 +1,43 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OutboxItemCard } from './OutboxItemCard';
+import { Button } from '@/components/common/Button';
+import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import type { OutboxItem } from '@/domain/outboxItems';
+import { useOutboxControls } from '@/hooks/useOutbox';
+
+export function StalledItemCard({ item }: { item: OutboxItem }): ReactElement {
+  const { t } = useTranslation();
+  const { retrySending, discardItem } = useOutboxControls();
+  const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
+
+  return (
+    <>
+      <OutboxItemCard
+        item={item}
+        tone="amber"
+        title={t('outbox.stalledTitle')}
+        message={t('outbox.stalledMessage')}
+      >
+        <Button
+          variant="secondary"
+          label={t('common.discard')}
+          onPress={() => setConfirmingDiscard(true)}
+        />
+        <Button label={t('common.retry')} onPress={retrySending} />
+      </OutboxItemCard>
+      {isConfirmingDiscard && (
+        <ConfirmSheet
+          title={t('outbox.discardTitle')}
+          message={
+            item.type === 'timeEntry' ? t('outbox.discardHoursMessage') : t('outbox.discardMessage')
+          }
+          confirmLabel={t('outbox.confirmDiscard')}
+          isDestructive
+          onConfirm={() => discardItem(item)}
+          onClose={() => setConfirmingDiscard(false)}
+        />
+      )}
+    </>
+  );
+}
