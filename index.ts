@@ -1,0 +1,21 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from '@/app/App';
+import { NativeDateTimePicker } from '@/components/device/NativeDateTimePicker';
+import { canShowNativeMap, NativeSiteMap } from '@/components/device/NativeSiteMap';
+import { createDeviceServices } from '@/services/createDeviceServices';
+import { createFirebaseClients } from '@/services/firebase/firebaseClients';
+import { readFirebaseOptions } from '@/services/firebase/firebaseOptions';
+import { createPushGateway } from '@/services/push/pushGateway';
+import type { Services } from '@/services/types';
+
+const deviceServices = createDeviceServices();
+const services: Services = {
+  ...deviceServices,
+  firebase: createFirebaseClients(readFirebaseOptions(), deviceServices.secureStorage),
+  pushGateway: createPushGateway(deviceServices.localization),
+  SiteMap: canShowNativeMap() ? NativeSiteMap : null,
+  DateTimePicker: NativeDateTimePicker,
+};
+
+registerRootComponent(() => createElement(App, { services }));
