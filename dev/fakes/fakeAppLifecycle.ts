@@ -1,5 +1,5 @@
-import { createEmitter } from './emitter';
 import type { AppLifecycle } from '@/services/device/types';
+import { createEmitter } from './emitter';
 
 export interface FakeAppLifecycle extends AppLifecycle {
   emitForeground: () => void;

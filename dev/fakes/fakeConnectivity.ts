@@ -1,5 +1,5 @@
-import { createEmitter } from './emitter';
 import type { Connectivity } from '@/services/device/types';
+import { createEmitter } from './emitter';
 
 export interface FakeConnectivity extends Connectivity {
   setOnline: (isOnline: boolean) => void;

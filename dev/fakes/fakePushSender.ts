@@ -1,6 +1,6 @@
+import type { PushSender } from '@/functions/src/push/types';
 import type { Firestore } from 'firebase-admin/firestore';
 import { FAKE_PUSH_COLLECTION } from '../emulatorSettings';
-import type { PushSender } from '@/functions/src/push/types';
 
 /** Delivers pushes as documents in the Firestore emulator, where the fake gateway reads them. */
 export function createFakePushSender(firestore: Firestore): PushSender {
