@@ -1,7 +1,8 @@
 // In-memory documents for unit tests. The default job runs 08:00–16:30 on 10 June 2027 in Berlin.
 import { DateTime } from 'luxon';
 import { getAssignmentId } from '@/domain/assignments';
-import type { Absence, Assignment, Job, TimeEntry } from '@/domain/documents';
+import type { Booking } from '@/domain/bookings';
+import type { Absence, Assignment, Job, StatusEvent, TimeEntry } from '@/domain/documents';
 import { type TimeSpan, toInstant } from '@/domain/instants';
 import type { WorkedTimes } from '@/domain/primitives';
 import { buildStrokesSvg } from '@/domain/strokesSvg';
@@ -92,6 +93,36 @@ export function buildStoredEntry(
     editedByName: workerName,
     updatedAt: buildInstant('16:05'),
     ...overrides,
+  };
+}
+
+export function buildStatusEvent(kind: StatusEvent['kind'], wallClock: string): StatusEvent {
+  const { id: assignmentId, companyId, jobId, workerId } = buildAssignment();
+  const at = buildInstant(wallClock);
+  return { id: kind, assignmentId, companyId, jobId, workerId, createdBy: workerId, kind, at };
+}
+
+export interface BookingOverrides extends Partial<
+  Omit<Booking, 'job' | 'assignment' | 'timeEntry'>
+> {
+  job?: Partial<Job>;
+  assignment?: Partial<Assignment>;
+  timeEntry?: Partial<TimeEntry>;
+}
+
+/** Defaults to a confirmed booking without statuses or a time entry. */
+export function buildBooking(overrides: BookingOverrides = {}): Booking {
+  const job = buildJob(overrides.job);
+  const assignment = buildAssignment({ jobId: job.id, ...overrides.assignment });
+  return {
+    timeZone: JOB_TIME_ZONE,
+    queuedAnswer: null,
+    statusEvents: [],
+    refusedItems: [],
+    ...overrides,
+    job,
+    assignment,
+    timeEntry: overrides.timeEntry && buildStoredEntry(assignment, overrides.timeEntry),
   };
 }
 

@@ -8,6 +8,7 @@ import {
 } from '../domainBuilders';
 import { getExpectedJob } from '@/domain/answers';
 import type { JobSummary, OutboxAction } from '@/domain/outboxItems';
+import type { OverlayItem } from '@/domain/overlay';
 
 type Payload<Type extends OutboxAction['type']> = Extract<OutboxAction, { type: Type }>['payload'];
 
@@ -89,4 +90,12 @@ export function buildAbsenceAction(overrides: Partial<Payload<'absence'>> = {}):
 export function buildCancellationAction(absenceId: string): OutboxAction {
   const { type, from, to } = buildAbsence();
   return { type: 'absenceCancellation', payload: { absenceId }, absence: { type, from, to } };
+}
+
+export function buildQueuedItem(action: OutboxAction, id = 'item1'): OverlayItem {
+  return { ...action, id, attempts: 0, createdAt: buildInstant('16:15'), isQueued: true };
+}
+
+export function buildSentItem(action: OutboxAction, id = 'item1'): OverlayItem {
+  return { ...buildQueuedItem(action, id), isQueued: false };
 }
