@@ -1,5 +1,9 @@
 import * as v from 'valibot';
+import { doSpansOverlap, getSpanMinutes, type TimeSpan } from './instants';
 import { instantSchema, workedTimesSchema } from './primitives';
+
+/** The minute can advance between rendering the form and saving it. */
+const MAX_FORM_LAG_MINUTES = 1;
 
 /** The unsent hours of one assignment, stored only on the phone. */
 export const draftSchema = v.object({
@@ -9,6 +13,7 @@ export const draftSchema = v.object({
   form: v.optional(v.object({ times: workedTimesSchema, savedAt: instantSchema })),
 });
 export type Draft = v.InferOutput<typeof draftSchema>;
+export type DraftForm = NonNullable<Draft['form']>;
 
 export function getRunningBreakStart(draft: Draft | undefined): string | undefined {
   return draft?.timedBreaks.find((timedBreak) => timedBreak.end === null)?.start;
@@ -27,6 +32,39 @@ export function endBreak(draft: Draft | undefined, at: string): Draft {
   return { ...draft, timedBreaks };
 }
 
-export function setDraftTimes(draft: Draft | undefined, form: NonNullable<Draft['form']>): Draft {
-  return { timedBreaks: draft?.timedBreaks ?? [], form };
+function findSavedBreak(form: DraftForm, runningSince: string): TimeSpan | undefined {
+  const runningSpan = { start: runningSince, end: form.savedAt };
+  return form.times.breaks.findLast((span) => doSpansOverlap(span, runningSpan));
+}
+
+/** The form lists a running break as ending now, and freezes that end at the first edit. */
+function isRunningBreakEndEdited(
+  runningSince: string,
+  form: DraftForm,
+  previousForm: DraftForm | undefined,
+): boolean {
+  const end = findSavedBreak(form, runningSince)?.end;
+  const lagMinutes = getSpanMinutes({ start: end ?? runningSince, end: form.savedAt });
+  if (Math.abs(lagMinutes) <= MAX_FORM_LAG_MINUTES) return false;
+  if (!previousForm || previousForm.savedAt <= runningSince) return true;
+  return end !== findSavedBreak(previousForm, runningSince)?.end;
+}
+
+/** Also applies an edit of the running break to the timer, which would otherwise overwrite it. */
+export function setDraftTimes(draft: Draft | undefined, form: DraftForm): Draft {
+  const timedBreaks = (draft?.timedBreaks ?? []).flatMap(({ start, end }) => {
+    if (end !== null || form.savedAt <= start) return { start, end };
+
+    const savedBreak = findSavedBreak(form, start);
+    if (!isRunningBreakEndEdited(start, form, draft?.form)) {
+      return { start: savedBreak?.start ?? start, end: null };
+    }
+    if (!savedBreak) return [];
+    // An end after `savedAt` would count as a later tap.
+    return {
+      start: savedBreak.start,
+      end: savedBreak.end < form.savedAt ? savedBreak.end : form.savedAt,
+    };
+  });
+  return { timedBreaks, form };
 }

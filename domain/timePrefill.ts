@@ -1,8 +1,19 @@
 import { type Booking, findStatusEvent } from './bookings';
-import type { Draft } from './drafts';
+import type { Draft, DraftForm } from './drafts';
 import { getSpanMinutes, type TimeSpan, truncateToMinute } from './instants';
 import type { WorkedTimes } from './primitives';
-import { areWorkedTimesEqual, getNetMinutes, normalizeWorkedTimes } from './workedTimes';
+import {
+  areWorkedTimesEqual,
+  getNetMinutes,
+  MAX_SPAN_MINUTES,
+  normalizeWorkedTimes,
+} from './workedTimes';
+
+/**
+ * Statuses tapped within seconds, after the fact, say nothing about the hours. Such taps can lie
+ * on both sides of a minute boundary.
+ */
+const MIN_TAPPED_SPAN_MINUTES = 2;
 
 export type PrefillSource =
   'planned' | 'statuses' | 'startedOnly' | 'finishedOnly' | 'draft' | 'draftAndStatuses' | 'entry';
@@ -37,15 +48,14 @@ function prefillFromStatuses(inputs: PrefillInputs): Prefill {
   const { plannedSpan, startedAt, finishedAt, draft, now } = inputs;
   const breaks = closeBreaks(draft?.timedBreaks ?? [], finishedAt ?? now.toISOString());
   const span = { start: startedAt ?? plannedSpan.start, end: finishedAt ?? plannedSpan.end };
-  // Statuses that were tapped in one go, after the fact, say nothing about the hours.
-  if (getSpanMinutes(span) <= 0) {
+  if (getSpanMinutes(span) < MIN_TAPPED_SPAN_MINUTES) {
     return { times: normalizeWorkedTimes({ ...plannedSpan, breaks }), source: 'planned' };
   }
   return { times: normalizeWorkedTimes({ ...span, breaks }), source: getStatusSource(inputs) };
 }
 
 /** Adds what was tapped after the form was saved, but never replaces a time the worker picked. */
-function prefillFromDraft(inputs: PrefillInputs, form: NonNullable<Draft['form']>): Prefill {
+function prefillFromDraft(inputs: PrefillInputs, form: DraftForm): Prefill {
   const { plannedSpan, startedAt, finishedAt, draft, now } = inputs;
 
   function selectBound(bound: keyof TimeSpan, tappedAt: string | undefined): string {
@@ -62,11 +72,14 @@ function prefillFromDraft(inputs: PrefillInputs, form: NonNullable<Draft['form']
   // A break that was running when the form was saved is in both lists.
   const laterStarts = new Set(laterBreaks.map(({ start }) => truncateToMinute(start)));
   const savedBreaks = form.times.breaks.filter(({ start }) => !laterStarts.has(start));
-  const times = normalizeWorkedTimes({
+  const tappedSpan = {
     start: selectBound('start', startedAt),
     end: selectBound('end', finishedAt),
-    breaks: [...savedBreaks, ...laterBreaks],
-  });
+  };
+  const tappedMinutes = getSpanMinutes(tappedSpan);
+  const isPlausible = tappedMinutes >= MIN_TAPPED_SPAN_MINUTES && tappedMinutes <= MAX_SPAN_MINUTES;
+  const span = isPlausible ? tappedSpan : form.times;
+  const times = normalizeWorkedTimes({ ...span, breaks: [...savedBreaks, ...laterBreaks] });
   return { times, source: areWorkedTimesEqual(times, form.times) ? 'draft' : 'draftAndStatuses' };
 }
 
@@ -78,19 +91,22 @@ export function getPrefill(inputs: PrefillInputs): Prefill {
 }
 
 /**
- * The entry's net minutes once the job is finished and has one; otherwise those from Started until
- * Finished or `now`. Returns null without a Started status.
+ * The entry's net minutes once the work is over; otherwise those from Started until Finished or
+ * `now`. Returns null without a Started status, and when Finished was forgotten.
  */
 export function getWorkedMinutes(
   booking: Booking,
   draft: Draft | undefined,
   now: Date,
 ): number | null {
-  if (booking.timeEntry && booking.assignment.state === 'finished')
-    return booking.timeEntry.netMinutes;
+  const { assignment, timeEntry } = booking;
+  if (timeEntry && (assignment.state === 'finished' || timeEntry.end <= now.toISOString())) {
+    return timeEntry.netMinutes;
+  }
   const start = findStatusEvent(booking, 'started')?.at;
   if (!start) return null;
   const end = findStatusEvent(booking, 'finished')?.at ?? now.toISOString();
+  if (getSpanMinutes({ start, end }) > MAX_SPAN_MINUTES) return null;
   const breaks = closeBreaks(draft?.timedBreaks ?? [], end);
   return Math.max(0, getNetMinutes({ start, end, breaks }));
 }
