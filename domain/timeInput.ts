@@ -12,7 +12,7 @@ import {
 import type { WorkedTimes } from './primitives';
 import { areWorkedTimesValid, normalizeWorkedTimes } from './workedTimes';
 
-const MIDNIGHT_CROSSING_LIMIT_MS = 3 * HOUR_MS;
+const MIDNIGHT_CROSSING_LIMIT_MS = 6 * HOUR_MS;
 const NEW_BREAK_MS = 30 * MINUTE_MS;
 const NEW_BREAK_ROUNDING_MS = 15 * MINUTE_MS;
 
@@ -97,7 +97,7 @@ function replaceSpan(times: WorkedTimes, span: TimeSpan, timeZone: string): Work
   return { start: span.start, end: span.end, breaks };
 }
 
-/** Keeps the date, except for a small correction across midnight such as 00:10 to 23:50. */
+/** Keeps the date, except for a correction across midnight such as 00:10 to 23:50. */
 export function setStartTime(times: WorkedTimes, wallTime: string, timeZone: string): WorkedTimes {
   const closeStarts = listNearbyOccurrences(times.start, wallTime, timeZone).filter(
     (candidate) => getDistanceMs(candidate, times.start) <= MIDNIGHT_CROSSING_LIMIT_MS,
@@ -144,14 +144,17 @@ export function setBreakStart(
   return { start, end: addMilliseconds(start, getDistanceMs(breakSpan.start, breakSpan.end)) };
 }
 
+/** Selects the first occurrence after the break's start, so a repeated hour is not deducted. */
 export function setBreakEnd(
   workSpan: TimeSpan,
   breakSpan: TimeSpan,
   wallTime: string,
   timeZone: string,
 ): TimeSpan {
-  const remainingSpan = { start: breakSpan.start, end: workSpan.end };
-  const end = resolveBreakTime(remainingSpan, breakSpan.end, wallTime, timeZone);
+  const firstEnd = listNearbyOccurrences(breakSpan.start, wallTime, timeZone).find(
+    (candidate) => breakSpan.start < candidate && candidate <= workSpan.end,
+  );
+  const end = firstEnd ?? resolveBreakTime(workSpan, breakSpan.end, wallTime, timeZone);
   return { start: breakSpan.start, end };
 }
 
