@@ -17,6 +17,8 @@ function isStillWorking(booking: Booking, now: Date): boolean {
 /** Returns null for declined, expired and retracted invitations, which no tab lists. */
 export function getJobTab(booking: Booking, now: Date): JobTab | null {
   const hasEnded = hasJobEnded(booking.job, now);
+  // Inviting a worker again resets the answer, which must not hide the hours already worked.
+  if (hasEnded && booking.timeEntry && !wasAccepted(booking.assignment)) return 'past';
   if (booking.assignment.answer === 'pending') return hasEnded ? null : 'invitations';
   if (!wasAccepted(booking.assignment)) return null;
   return !hasEnded || isStillWorking(booking, now) ? 'upcoming' : 'past';

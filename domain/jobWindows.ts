@@ -3,6 +3,7 @@ import { addMilliseconds, DAY_MS, toInstant } from './instants';
 
 export const LIVE_WINDOW_DAYS = 14;
 const MAX_JOB_DAYS = 7;
+const ACTIVITY_MARGIN_DAYS = 2;
 
 /** Selects jobs by their end: `from <= end < to`. */
 export interface JobWindow {
@@ -20,4 +21,12 @@ export function getMonthWindow(month: string): JobWindow {
   const from = shiftDate(range.from, { days: -1 });
   const to = shiftDate(range.to, { days: MAX_JOB_DAYS + 2 });
   return { from: toInstant(parseCalendarDate(from)), to: toInstant(parseCalendarDate(to)) };
+}
+
+/** Covers the statuses and hours of the jobs in a window, which are selected by their own time. */
+export function getActivityWindow({ from, to }: JobWindow): JobWindow {
+  return {
+    from: addMilliseconds(from, -(MAX_JOB_DAYS + ACTIVITY_MARGIN_DAYS) * DAY_MS),
+    to: to && addMilliseconds(to, ACTIVITY_MARGIN_DAYS * DAY_MS),
+  };
 }

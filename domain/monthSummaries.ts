@@ -18,7 +18,7 @@ export interface MonthSummary {
   jobCount: number;
   netMinutes: number;
   signedMinutes: number;
-  /** Hours on cancelled, withdrawn and no-show bookings, which `netMinutes` excludes. */
+  /** Uninvoiced hours on cancelled, withdrawn and no-show bookings, which `netMinutes` excludes. */
   undecidedMinutes: number;
   weeks: WeekTotal[];
 }
@@ -49,24 +49,29 @@ function listWeeks(month: string): DateRange[] {
   return weeks;
 }
 
+/** By invoicing hours, the dispatcher has accepted them despite a cancellation or withdrawal. */
+function isCounted(booking: Booking): boolean {
+  return isActiveBooking(booking) || Boolean(booking.timeEntry?.invoicedAt);
+}
+
 function sumBookedMinutes(bookings: Booking[]): number {
   return sumNetMinutes(bookings.flatMap((booking) => booking.timeEntry ?? []));
 }
 
 /** `bookings` are those of `month`, as selected by `filterByMonth`. */
 export function summarizeMonth(month: string, bookings: Booking[]): MonthSummary {
-  const activeBookings = bookings.filter(isActiveBooking);
-  const datedBookings = activeBookings.map((booking) => ({
+  const countedBookings = bookings.filter(isCounted);
+  const datedBookings = countedBookings.map((booking) => ({
     ...booking,
     date: getBookingDate(booking),
   }));
   return {
-    jobCount: activeBookings.length,
-    netMinutes: sumBookedMinutes(activeBookings),
+    jobCount: countedBookings.length,
+    netMinutes: sumBookedMinutes(countedBookings),
     signedMinutes: sumBookedMinutes(
-      activeBookings.filter(({ timeEntry }) => timeEntry?.signatureId),
+      countedBookings.filter(({ timeEntry }) => timeEntry?.signatureId),
     ),
-    undecidedMinutes: sumBookedMinutes(bookings.filter((booking) => !isActiveBooking(booking))),
+    undecidedMinutes: sumBookedMinutes(bookings.filter((booking) => !isCounted(booking))),
     weeks: listWeeks(month).map((week) => ({
       ...week,
       netMinutes: sumBookedMinutes(

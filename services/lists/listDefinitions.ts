@@ -26,13 +26,15 @@ import {
   type TimeEntry,
   timeEntrySchema,
 } from '@/domain/documents';
-import { addMilliseconds, DAY_MS } from '@/domain/instants';
-import { getMonthWindow, type JobWindow, LIVE_WINDOW_DAYS } from '@/domain/jobWindows';
+import {
+  getActivityWindow,
+  getMonthWindow,
+  type JobWindow,
+  LIVE_WINDOW_DAYS,
+} from '@/domain/jobWindows';
 
 const MAX_ABSENCE_COUNT = 100;
 const STORED_MONTH_COUNT = 3;
-/** Statuses and hours are selected by their own time, which lies near the job's planned end. */
-const ACTIVITY_MARGIN_MS = 2 * DAY_MS;
 
 // The app never reads workerIds, which can hold hundreds of IDs per job.
 const listedJobSchema = v.pipe(
@@ -80,9 +82,9 @@ function createListDefiner(scope: ListScope, namePrefix: string, expiresOn: stri
   };
 }
 
-function filterByWindow(field: string, { from, to }: JobWindow, marginMs = 0): QueryConstraint[] {
-  const lowerBound = where(field, '>=', addMilliseconds(from, -marginMs));
-  return to ? [lowerBound, where(field, '<', addMilliseconds(to, marginMs))] : [lowerBound];
+function filterByWindow(field: string, { from, to }: JobWindow): QueryConstraint[] {
+  const lowerBound = where(field, '>=', from);
+  return to ? [lowerBound, where(field, '<', to)] : [lowerBound];
 }
 
 function defineBookingLists(
@@ -102,11 +104,11 @@ function defineBookingLists(
     ]),
     statusEvents: defineList('statusEvents', statusEventSchema, [
       isOwn,
-      ...filterByWindow('at', window, ACTIVITY_MARGIN_MS),
+      ...filterByWindow('at', getActivityWindow(window)),
     ]),
     timeEntries: defineList('timeEntries', timeEntrySchema, [
       isOwn,
-      ...filterByWindow('end', window, ACTIVITY_MARGIN_MS),
+      ...filterByWindow('end', getActivityWindow(window)),
     ]),
   };
 }
