@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { DateTime } from 'luxon';
+import { type DateTime, IANAZone } from 'luxon';
 import type { Booking } from '@/domain/bookings';
 import {
   type DateRange,
@@ -38,7 +38,9 @@ export class Formatter {
   /** `date` is `YYYY-MM-DD`, or `YYYY-MM` for the `monthYear` style. */
   formatDate(date: string, style: DateStyle = 'short'): string {
     const locale = this.settings.languageTags[0];
-    return parseCalendarDate(date).toLocaleString(DATE_STYLES[style], { locale });
+    // Hours are totalled by Gregorian month, which a locale's default calendar would mislabel.
+    const options = { ...DATE_STYLES[style], calendar: 'gregory' };
+    return parseCalendarDate(date).toLocaleString(options, { locale });
   }
 
   formatDay(instant: string, timeZone: string, style: DateStyle = 'short'): string {
@@ -73,7 +75,7 @@ export class Formatter {
 
   /** The time on the phone's clock, followed by the date unless that is today. */
   formatTimestamp(instant: string, now: Date): string {
-    const { timeZone } = this.settings;
+    const timeZone = this.getPhoneTimeZone();
     const date = getDateInZone(instant, timeZone);
     const time = this.formatTime(instant, timeZone);
     const isToday = date === getDateInZone(now.toISOString(), timeZone);
@@ -98,7 +100,7 @@ export class Formatter {
 
   /** Returns null when the phone's UTC offset at `instant` equals that of `timeZone`. */
   formatZoneLabel(instant: string, timeZone: string): string | null {
-    const phoneOffset = toZonedDateTime(instant, this.settings.timeZone).offset;
+    const phoneOffset = toZonedDateTime(instant, this.getPhoneTimeZone()).offset;
     if (toZonedDateTime(instant, timeZone).offset === phoneOffset) return null;
     const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
     return this.t('format.zoneLabel', { city });
@@ -136,6 +138,12 @@ export class Formatter {
   formatWorkedTimesWithNet(times: WorkedTimes, timeZone: string): string {
     const netDuration = this.formatDuration(getNetMinutes(times));
     return joinDetails([this.formatWorkedTimes(times, timeZone), netDuration]);
+  }
+
+  /** The operating system can report a zone name that the JavaScript engine's Intl rejects. */
+  private getPhoneTimeZone(): string {
+    const { timeZone } = this.settings;
+    return IANAZone.create(timeZone).isValid ? timeZone : 'system';
   }
 
   private formatClockTime({ hour, minute }: DateTime): string {
