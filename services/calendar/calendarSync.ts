@@ -2,6 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CalendarEvent } from './types';
+import { getLiveWindow } from '@/domain/jobWindows';
 import { timeSpanSchema } from '@/domain/primitives';
 import { createSerialRunner } from '@/services/async/serialRunner';
 import type { PermissionState } from '@/services/device/types';
@@ -101,7 +102,10 @@ export async function openCalendarSync(
   }
 
   async function unlinkEvent({ jobId, eventId, event }: CalendarLink): Promise<CalendarResult> {
-    const isPast = Date.parse(event.end) <= clock.getNow().getTime();
+    const now = clock.getNow();
+    const isPast = event.end <= now.toISOString();
+    // A job that has ended can still be extended or postponed, and must then keep its one event.
+    if (isPast && event.end >= getLiveWindow(now).from) return 'synced';
     if (!isPast && (await calendar.hasEvent(eventId))) await calendar.deleteEvent(eventId);
     await links.removeRecord(jobId);
     return 'synced';
