@@ -8,6 +8,10 @@ import type { Services } from '@/services/types';
 
 /** Sorts after every date. */
 const NO_EXPIRY = 'never';
+/** Android cannot read a longer row, and the outbox shares its 6 MB database with the lists. */
+const MAX_LIST_JSON_LENGTH = 2_000_000;
+
+export type StoredListDefinition = Omit<ListDefinition, 'query'>;
 
 interface StoredList {
   documents: ListDocument[];
@@ -16,8 +20,8 @@ interface StoredList {
 
 /** Lists are copies of server data, so a failed operation is reported and otherwise ignored. */
 export interface ListStorage {
-  readList: (definition: ListDefinition) => Promise<StoredList | null>;
-  writeList: (definition: ListDefinition, list: StoredList) => Promise<void>;
+  readList: (definition: StoredListDefinition) => Promise<StoredList | null>;
+  writeList: (definition: StoredListDefinition, list: StoredList) => Promise<void>;
   removeExpiredLists: () => Promise<void>;
   removeAllLists: () => Promise<void>;
 }
@@ -29,7 +33,7 @@ export function createListStorage(
 ): ListStorage {
   const prefix = getWorkerKeyPrefix(workerId, 'lists');
 
-  function getKey({ expiresOn, name }: ListDefinition): string {
+  function getKey({ expiresOn, name }: StoredListDefinition): string {
     return `${prefix}${expiresOn ?? NO_EXPIRY}/${name}`;
   }
 
@@ -60,7 +64,11 @@ export function createListStorage(
       const key = getKey(definition);
       if (isExpired(key)) return;
       try {
-        await storage.setItem(key, JSON.stringify(list));
+        const json = JSON.stringify(list);
+        if (json.length > MAX_LIST_JSON_LENGTH) {
+          throw new Error(`List JSON length ${json.length} exceeds ${MAX_LIST_JSON_LENGTH}`);
+        }
+        await storage.setItem(key, json);
       } catch (error) {
         crashReporter.reportError(error, { operation: 'writeList' });
       }
