@@ -51,11 +51,18 @@ service cloud.firestore {
       return value == null || (value is string && value.size() <= maxLength);
     }
 
+    function startsWithExistingDate(text) {
+      let day = int(text[8:10]);
+      return timestamp.date(int(text[0:4]), int(text[5:7]), day).day() == day;
+    }
+
     // The toISOString() form, in which string order is chronological order.
     function isInstant(value) {
-      let datePattern = '[12][0-9]{3}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])';
+      let datePattern = '[12][0-9]{3}-(0[1-9]|1[0-2])-[0-9]{2}';
       let timePattern = '([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9][.][0-9]{3}';
-      return value is string && value.matches(datePattern + 'T' + timePattern + 'Z');
+      return value is string
+        && value.matches(datePattern + 'T' + timePattern + 'Z')
+        && startsWithExistingDate(value);
     }
 
     match /companies/{companyId} {

@@ -8,11 +8,11 @@ import {
 import { type SaveSignatureRequest, saveSignatureRequestSchema } from '@/domain/requests';
 import { type CrewRecords, findMembersWithoutEntry, lockSignedEntries } from '@/domain/signatures';
 import { areWorkedTimesValid, normalizeWorkedTimes } from '@/domain/workedTimes';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
 import { queryByJob } from '../firestore/queries';
 import { parseOrSkipDocuments } from '../firestore/snapshots';
-import { requireCompanyDocument } from './access';
+import { readJob, requireCompanyDocument } from './access';
 import { type Call, parseWorkerRequest } from './calls';
 import { applyInTransaction, type RequestContext } from './idempotency';
 import { createRefusal } from './refusals';
@@ -20,13 +20,15 @@ import { appendRevision, writeTimeEntry } from './timeEntryWrites';
 
 async function readCrewRecords(
   transaction: Transaction,
-  firestore: Firestore,
-  teamLead: Assignment,
+  context: RequestContext<SaveSignatureRequest>,
 ): Promise<CrewRecords> {
-  const job = { id: teamLead.jobId, companyId: teamLead.companyId };
+  const { firestore, request, caller } = context;
+  const job = { id: request.jobId, companyId: caller.companyId };
   const [assignments, timeEntries] = await Promise.all([
     transaction.get(queryByJob(firestore, 'assignments', job).where('answer', '==', 'accepted')),
     transaction.get(queryByJob(firestore, 'timeEntries', job)),
+    // Refuses a job of another company.
+    readJob(context, job.id),
   ]);
   return {
     assignments: parseOrSkipDocuments(assignmentSchema, assignments.docs),
@@ -54,8 +56,9 @@ function buildSignature(
 
 async function applySignature(
   transaction: Transaction,
-  { firestore, request, caller, target, now }: RequestContext<SaveSignatureRequest>,
+  context: RequestContext<SaveSignatureRequest>,
 ): Promise<void> {
+  const { firestore, request, caller, target, now } = context;
   const { requestId, jobId, signedEntries } = request;
   const teamLead = requireCompanyDocument(assignmentSchema, target, caller);
   if (!isConfirmedTeamLead(teamLead)) throw createRefusal('permissionDenied', `job ${jobId}`);
@@ -65,7 +68,7 @@ async function applySignature(
     throw createRefusal('invalidTimeEntry', `assignment ${invalidEntry.assignmentId}`);
   }
 
-  const crew = await readCrewRecords(transaction, firestore, teamLead);
+  const crew = await readCrewRecords(transaction, context);
   const missingIds = findMembersWithoutEntry(crew).map((member) => member.id);
   if (missingIds.length > 0) {
     throw createRefusal('crewEntriesMissing', `assignments ${missingIds.join(', ')}`);

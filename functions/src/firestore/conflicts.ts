@@ -14,7 +14,7 @@ export function isAlreadyExistsError(error: unknown): boolean {
 }
 
 /** True when a commit was rejected because a document was written after it had been read. */
-export function isConflictError(error: unknown): boolean {
+function isConflictError(error: unknown): boolean {
   return [
     GrpcStatus.FAILED_PRECONDITION,
     GrpcStatus.ABORTED,

@@ -39,9 +39,9 @@ const PUSH_TEXTS: Record<Language, PushTexts> = {
   de: {
     dateLocale: 'de-DE',
     jobTitles: {
-      invitation: 'Neue Einladung zu einem Einsatz',
+      invitation: 'Neue Anfrage',
       change: 'Einsatz geändert',
-      cancellation: 'Einsatz abgesagt',
+      cancellation: 'Einsatz fällt aus',
       withdrawal: 'Du bist nicht mehr eingeplant',
       correction: 'Deine Stunden wurden korrigiert',
       noShow: 'Du wurdest als nicht erschienen gemeldet',
