@@ -1,8 +1,8 @@
-import type { Dispatcher } from './connection';
-import { queryByCompany, readDocument, readDocuments } from './documents';
 import { type Absence, absenceSchema, type Company } from '@/domain/documents';
 import { compareIsoStrings } from '@/domain/instants';
 import { parseDocument } from '@/functions/src/firestore/snapshots';
+import type { Dispatcher } from './connection';
+import { queryByCompany, readDocument, readDocuments } from './documents';
 
 export async function listAbsences(dispatcher: Dispatcher, company: Company): Promise<Absence[]> {
   const absences = await readDocuments(

@@ -1,7 +1,3 @@
-import { waitUntil } from '../scripts/waitUntil';
-import type { Dispatcher } from './connection';
-import { readDocument, readDocuments } from './documents';
-import { readEditableJob } from './jobs';
 import { getAssignmentId, isPendingOrAccepted } from '@/domain/assignments';
 import {
   type Assignment,
@@ -12,6 +8,10 @@ import {
 } from '@/domain/documents';
 import { getEffectiveState } from '@/domain/statuses';
 import { queryByJob, queryStatusEvents } from '@/functions/src/firestore/queries';
+import { waitUntil } from '../scripts/waitUntil';
+import type { Dispatcher } from './connection';
+import { readDocument, readDocuments } from './documents';
+import { readEditableJob } from './jobs';
 
 export type AssignmentFields = Partial<
   Pick<
@@ -34,17 +34,15 @@ export async function writeAssignment(
   const { isTeamLead = false, answer = 'pending' } = fields;
   const state = fields.state ?? (answer === 'accepted' ? 'confirmed' : 'invited');
   const id = getAssignmentId(job.id, workerId);
-  await firestore
-    .doc(`assignments/${id}`)
-    .set({
-      ...fields,
-      companyId: job.companyId,
-      jobId: job.id,
-      workerId,
-      isTeamLead,
-      answer,
-      state,
-    });
+  await firestore.doc(`assignments/${id}`).set({
+    ...fields,
+    companyId: job.companyId,
+    jobId: job.id,
+    workerId,
+    isTeamLead,
+    answer,
+    state,
+  });
   return id;
 }
 

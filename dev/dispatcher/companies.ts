@@ -1,9 +1,9 @@
+import { type Company, companySchema } from '@/domain/documents';
+import { companyCodeSchema } from '@/domain/requests';
 import * as v from 'valibot';
 import type { Dispatcher } from './connection';
 import { readDocument, readDocuments } from './documents';
 import { parseInput, requiredTextSchema, typedTimeZoneSchema } from './input';
-import { type Company, companySchema } from '@/domain/documents';
-import { companyCodeSchema } from '@/domain/requests';
 
 const companyInputSchema = v.object({
   ...v.omit(companySchema, ['id']).entries,

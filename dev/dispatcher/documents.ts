@@ -1,9 +1,9 @@
-import type { Query } from 'firebase-admin/firestore';
-import type { Dispatcher } from './connection';
-import { parseInput } from './input';
 import type { Company } from '@/domain/documents';
 import { idSchema } from '@/domain/primitives';
 import { type DocumentSchema, parseDocument } from '@/functions/src/firestore/snapshots';
+import type { Query } from 'firebase-admin/firestore';
+import type { Dispatcher } from './connection';
+import { parseInput } from './input';
 
 /** Throws when the document is missing or malformed. */
 export async function readDocument<Document>(

@@ -1,7 +1,7 @@
-import { DateTime } from 'luxon';
-import * as v from 'valibot';
 import { toInstant } from '@/domain/instants';
 import { instantSchema, timeZoneSchema } from '@/domain/primitives';
+import { DateTime } from 'luxon';
+import * as v from 'valibot';
 
 const LOCAL_TIME_FORMAT = 'yyyy-M-d H:mm';
 const DECIMAL_PATTERN = /^[+-]?\d+([.,]\d+)?$/;

@@ -1,10 +1,10 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import type { TimeEntry } from '@/domain/documents';
+import { getBreakMinutes, sumNetMinutes } from '@/domain/workedTimes';
 import { stringify } from 'csv-stringify/sync';
 import { formatCents, formatDateTime } from './formatting';
 import type { JobReport } from './jobReport';
-import type { TimeEntry } from '@/domain/documents';
-import { getBreakMinutes, sumNetMinutes } from '@/domain/workedTimes';
 
 const HOURS_COLUMNS = [
   'Worker',

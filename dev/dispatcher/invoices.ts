@@ -1,11 +1,11 @@
 import { rm } from 'node:fs/promises';
+import { isConfirmed } from '@/domain/assignments';
+import { type Job, timeEntrySchema } from '@/domain/documents';
+import { parseDocument } from '@/functions/src/firestore/snapshots';
 import isDeepEqual from 'fast-deep-equal';
 import type { Dispatcher } from './connection';
 import { type InvoiceLine, writeInvoiceFiles } from './invoiceFiles';
 import { type MemberReport, readJobReport } from './jobReport';
-import { isConfirmed } from '@/domain/assignments';
-import { type Job, timeEntrySchema } from '@/domain/documents';
-import { parseDocument } from '@/functions/src/firestore/snapshots';
 
 interface InvoiceOptions {
   outputDirectory: string;

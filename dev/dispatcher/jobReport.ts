@@ -1,8 +1,3 @@
-import { readCompany } from './companies';
-import type { Dispatcher } from './connection';
-import { readDocuments } from './documents';
-import { readJob } from './jobs';
-import { listWorkers } from './workers';
 import {
   type Assignment,
   assignmentSchema,
@@ -19,6 +14,11 @@ import {
 import { compareIsoStrings } from '@/domain/instants';
 import { getJobTimeZone } from '@/domain/jobs';
 import { queryByJob } from '@/functions/src/firestore/queries';
+import { readCompany } from './companies';
+import type { Dispatcher } from './connection';
+import { readDocuments } from './documents';
+import { readJob } from './jobs';
+import { listWorkers } from './workers';
 
 export interface MemberReport {
   name: string;

@@ -1,8 +1,3 @@
-import * as v from 'valibot';
-import { readCompany } from './companies';
-import type { Dispatcher } from './connection';
-import { queryByCompany, readDocument, readDocuments } from './documents';
-import { parseDateTime, parseInput, requiredTextSchema, typedTimeZoneSchema } from './input';
 import {
   type Company,
   type Job,
@@ -14,6 +9,11 @@ import { compareIsoStrings, DAY_MS } from '@/domain/instants';
 import { JOB_CONTENT_FIELDS } from '@/domain/jobChanges';
 import { getJobTimeZone } from '@/domain/jobs';
 import { freeTextSchema } from '@/domain/primitives';
+import * as v from 'valibot';
+import { readCompany } from './companies';
+import type { Dispatcher } from './connection';
+import { queryByCompany, readDocument, readDocuments } from './documents';
+import { parseDateTime, parseInput, requiredTextSchema, typedTimeZoneSchema } from './input';
 
 const MAX_JOB_DAYS = 7;
 

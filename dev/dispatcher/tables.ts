@@ -1,10 +1,10 @@
-import Table from 'cli-table3';
-import { formatDateTime, formatDuration, formatSpan } from './formatting';
-import type { JobReport, MemberReport } from './jobReport';
 import { isConfirmed } from '@/domain/assignments';
 import type { Absence, Company, Job, TimeEntry, Worker } from '@/domain/documents';
 import { getJobTimeZone } from '@/domain/jobs';
 import { getBreakMinutes, sumNetMinutes } from '@/domain/workedTimes';
+import Table from 'cli-table3';
+import { formatDateTime, formatDuration, formatSpan } from './formatting';
+import type { JobReport, MemberReport } from './jobReport';
 
 // Workers type some of this text, and a control character could rewrite the terminal's content.
 const CONTROL_CHARACTER_PATTERN = /(?!\n)\p{Cc}/gu;

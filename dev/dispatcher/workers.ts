@@ -1,12 +1,12 @@
+import { emailSchema } from '@/domain/credentials';
+import { type Company, type Worker, workerSchema } from '@/domain/documents';
+import type { PushMessage } from '@/domain/pushMessages';
 import { FirebaseAuthError } from 'firebase-admin/auth';
 import * as v from 'valibot';
 import { createFakePushSender } from '../fakes/fakePushSender';
 import type { Dispatcher } from './connection';
 import { queryByCompany, readDocument, readDocuments } from './documents';
 import { parseInput, requiredTextSchema } from './input';
-import { emailSchema } from '@/domain/credentials';
-import { type Company, type Worker, workerSchema } from '@/domain/documents';
-import type { PushMessage } from '@/domain/pushMessages';
 
 // The minimum that Firebase Authentication accepts.
 const MIN_PASSWORD_LENGTH = 6;

@@ -1,7 +1,7 @@
+import { getAssignmentId } from '@/domain/assignments';
 import type { Command } from 'commander';
 import { inviteWorkers, revertNoShow, withdrawAssignment } from '../assignments';
 import { type CommandContext, resolveJobAndWorker } from './context';
-import { getAssignmentId } from '@/domain/assignments';
 
 export function addAssignmentCommands(
   program: Command,

@@ -1,10 +1,10 @@
+import type { Company, Job, Worker } from '@/domain/documents';
 import { Option } from 'commander';
 import { DEMO_COMPANY_CODE } from '../../demo/demoCompany';
 import { readCompany } from '../companies';
 import type { Dispatcher } from '../connection';
 import { readJob } from '../jobs';
 import { readWorkerByEmail } from '../workers';
-import type { Company, Job, Worker } from '@/domain/documents';
 
 export interface CommandContext {
   dispatcher: Dispatcher;

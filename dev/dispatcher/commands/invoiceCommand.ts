@@ -1,10 +1,10 @@
+import { sumNetMinutes } from '@/domain/workedTimes';
 import type { Command } from 'commander';
 import { formatCents, formatDuration } from '../formatting';
 import { parseCents } from '../input';
 import { sumAmountCents } from '../invoiceFiles';
 import { createInvoice } from '../invoices';
 import type { CommandContext } from './context';
-import { sumNetMinutes } from '@/domain/workedTimes';
 
 interface InvoiceCommandOptions {
   hourlyRate?: number;

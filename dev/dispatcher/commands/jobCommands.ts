@@ -1,3 +1,4 @@
+import type { JobContent } from '@/domain/documents';
 import { type Command, Option } from 'commander';
 import { readCompanyByCode } from '../companies';
 import { parseDecimal, parseInteger } from '../input';
@@ -5,7 +6,6 @@ import { readJobReport } from '../jobReport';
 import { cancelJob, changeJob, createJob, listJobs } from '../jobs';
 import { formatJobReport, formatJobs } from '../tables';
 import { type CommandContext, type CompanyOptions, createCompanyOption } from './context';
-import type { JobContent } from '@/domain/documents';
 
 type CreateJobOptions = Omit<JobContent, 'description'> & { description?: string } & CompanyOptions;
 

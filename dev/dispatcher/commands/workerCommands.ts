@@ -1,3 +1,7 @@
+import type { Company } from '@/domain/documents';
+import { getJobTimeZone } from '@/domain/jobs';
+import { selectLanguage } from '@/domain/languages';
+import { buildJobMessage, JOB_PUSH_KINDS } from '@/functions/src/push/pushTexts';
 import type { Command } from 'commander';
 import { createCompany, readCompanyByCode } from '../companies';
 import { parseChoice } from '../input';
@@ -16,10 +20,6 @@ import {
   createCompanyOption,
   resolveJobAndWorker,
 } from './context';
-import type { Company } from '@/domain/documents';
-import { getJobTimeZone } from '@/domain/jobs';
-import { selectLanguage } from '@/domain/languages';
-import { buildJobMessage, JOB_PUSH_KINDS } from '@/functions/src/push/pushTexts';
 
 export function addWorkerCommands(program: Command, { dispatcher, print }: CommandContext): void {
   program
