@@ -16,7 +16,7 @@ export function assertJavaInstalled(): void {
 }
 
 export function findChromium(): string {
-  const configuredPath = process.env.CHROMIUM_PATH;
+  const configuredPath = String(process.env.CHROMIUM_PATH ?? '');
   const commands = configuredPath ? [configuredPath] : CHROMIUM_COMMANDS;
   for (const command of commands) {
     const path = which.sync(command, { nothrow: true });

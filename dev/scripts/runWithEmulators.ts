@@ -37,7 +37,11 @@ export async function runWithEmulators<Result>(
   console.log('Starting the Firebase emulators (log: emulators.log)');
   const emulators = await spawnEmulators(cliPath, shouldServeLan);
   const controller = new AbortController();
-  const abortTask = (): void => controller.abort(new Error('Interrupted by a signal'));
+  const abortTask = (signal: NodeJS.Signals): void => {
+    if (controller.signal.aborted) return;
+    console.log(`Received ${signal}; stopping after the current step`);
+    controller.abort(new Error(`Interrupted by ${signal}`));
+  };
   for (const signal of STOP_SIGNALS) process.on(signal, abortTask);
   try {
     await emulators.waitUntilReady();
