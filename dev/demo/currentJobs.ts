@@ -1,9 +1,9 @@
+import type { Job } from '@/domain/documents';
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@/domain/instants';
 import { inviteWorkers } from '../dispatcher/assignments';
 import { cancelJob, changeJob } from '../dispatcher/jobs';
 import { ART_HALL, CONGRESS_CENTRE, EXPO, HOTEL, OPEN_AIR_STAGE } from './demoSites';
 import { getShiftSpan, seedAnswer, type SeedContext, seedJob, seedStatuses } from './seedActions';
-import type { Job } from '@/domain/documents';
-import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@/domain/instants';
 
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 

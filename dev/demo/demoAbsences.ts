@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { getToday, type SeedContext } from './seedActions';
 import { toCalendarDate } from '@/domain/calendarDates';
 import type { Absence } from '@/domain/documents';
+import { getToday, type SeedContext } from './seedActions';
 
 interface DemoAbsence extends Pick<Absence, 'type' | 'state' | 'note'> {
   dayOffset: number;

@@ -1,6 +1,6 @@
+import type { Company, Worker } from '@/domain/documents';
 import type { Dispatcher } from '../dispatcher/connection';
 import { createWorker } from '../dispatcher/workers';
-import type { Company, Worker } from '@/domain/documents';
 
 export const DEMO_PASSWORD = 'harbour-demo';
 

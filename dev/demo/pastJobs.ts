@@ -1,3 +1,4 @@
+import type { Job, Worker } from '@/domain/documents';
 import { ART_HALL, CONGRESS_CENTRE, type DemoSite, EXPO, HOTEL, OPEN_AIR_STAGE } from './demoSites';
 import {
   getShiftSpan,
@@ -8,7 +9,6 @@ import {
   seedSignature,
   type Shift,
 } from './seedActions';
-import type { Job, Worker } from '@/domain/documents';
 
 interface PastShift extends Shift {
   title: string;

@@ -1,13 +1,6 @@
 // The steps from which the demo is composed. Hours and signatures pass through the real callable
 // handlers with a backdated clock, so they have the same form as in production.
 import { randomUUID } from 'node:crypto';
-import { DateTime } from 'luxon';
-import { type AssignmentFields, writeAssignment } from '../dispatcher/assignments';
-import type { Dispatcher } from '../dispatcher/connection';
-import { createJob } from '../dispatcher/jobs';
-import { createFakePushSender } from '../fakes/fakePushSender';
-import type { DemoSite } from './demoSites';
-import type { DemoWorkers } from './demoWorkers';
 import { getAssignmentId } from '@/domain/assignments';
 import type { Company, Job, JobContent, ProgressStatus, Worker } from '@/domain/documents';
 import {
@@ -24,6 +17,13 @@ import type { CallableHandler } from '@/functions/src/callables/calls';
 import { saveSignature } from '@/functions/src/callables/saveSignature';
 import { submitTimeEntry } from '@/functions/src/callables/submitTimeEntry';
 import { publishAssignment } from '@/functions/src/triggers/publication';
+import { DateTime } from 'luxon';
+import { type AssignmentFields, writeAssignment } from '../dispatcher/assignments';
+import type { Dispatcher } from '../dispatcher/connection';
+import { createJob } from '../dispatcher/jobs';
+import { createFakePushSender } from '../fakes/fakePushSender';
+import type { DemoSite } from './demoSites';
+import type { DemoWorkers } from './demoWorkers';
 
 const SIGNATURE_SVG = buildStrokesSvg({
   paths: [

@@ -1,3 +1,7 @@
+import { isConfirmed } from '@/domain/assignments';
+import { assignmentSchema, type Company, statusEventSchema } from '@/domain/documents';
+import { deriveJobState } from '@/domain/jobs';
+import { getEffectiveState } from '@/domain/statuses';
 import { createCompany } from '../dispatcher/companies';
 import type { Dispatcher } from '../dispatcher/connection';
 import { queryByCompany, readDocuments } from '../dispatcher/documents';
@@ -8,10 +12,6 @@ import { seedAbsences } from './demoAbsences';
 import { DEMO_COMPANY, DEMO_COMPANY_CODE } from './demoCompany';
 import { type DemoWorkers, seedWorkers } from './demoWorkers';
 import { type PastJobs, seedPastJobs } from './pastJobs';
-import { isConfirmed } from '@/domain/assignments';
-import { assignmentSchema, type Company, statusEventSchema } from '@/domain/documents';
-import { deriveJobState } from '@/domain/jobs';
-import { getEffectiveState } from '@/domain/statuses';
 
 const TRIGGER_TIMEOUT_MS = 180_000;
 

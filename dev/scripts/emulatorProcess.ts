@@ -2,10 +2,10 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import emulatorConfig from '@/firebase.dev.json';
 import { PROJECT_ID } from '../emulatorSettings';
 import { REPOSITORY_DIRECTORY } from './processes';
 import { waitUntil } from './waitUntil';
-import emulatorConfig from '@/firebase.dev.json';
 
 const CONFIG_PATH = path.join(REPOSITORY_DIRECTORY, 'firebase.dev.json');
 // The CLI resolves paths against the directory of its config file, so this copy is beside it.
