@@ -87,20 +87,20 @@ async function seedCorrectedJob(context: SeedContext): Promise<Job> {
 
 export async function seedPastJobs(context: SeedContext): Promise<PastJobs> {
   const { mara, deniz, priya } = context.workers;
-  const [readyToSign, corrected, hoursMissing, signed] = await Promise.all([
-    seedJobReadyToSign(context),
-    seedCorrectedJob(context),
-    seedFinishedJob(
+  // Sequential, because simultaneous signature transactions block each other in the emulator.
+  for (const shift of SIGNED_SHIFTS) await seedSignedJob(context, shift, [mara]);
+  return {
+    readyToSign: await seedJobReadyToSign(context),
+    corrected: await seedCorrectedJob(context),
+    hoursMissing: await seedFinishedJob(
       context,
       { title: 'Charity ball bar', site: HOTEL, dayOffset: -3, startHour: 19, durationHours: 7 },
       [priya, mara],
     ),
-    seedSignedJob(
+    signed: await seedSignedJob(
       context,
       { title: 'Product launch', site: EXPO, dayOffset: -7, startHour: 8, durationHours: 8.5 },
       [mara, deniz],
     ),
-    ...SIGNED_SHIFTS.map((shift) => seedSignedJob(context, shift, [mara])),
-  ]);
-  return { readyToSign, corrected, hoursMissing, signed };
+  };
 }

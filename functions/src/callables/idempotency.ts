@@ -68,6 +68,10 @@ async function applyOnce<Request, Writer extends DocumentWriter>(
   writer.create(receiptRef, { companyId: caller.companyId, appliedAt: now.toISOString() });
 }
 
+/**
+ * `operation.apply` must read through the transaction sequentially. When contention aborts a
+ * transaction, a parallel read fails with an error that the SDK does not retry.
+ */
 export async function applyInTransaction<Request>(
   dependencies: Dependencies,
   operation: Operation<Request, Transaction>,

@@ -17,9 +17,9 @@ async function applyNoShow(
 ): Promise<void> {
   const { firestore, request, caller, target, now } = context;
   const member = requireCompanyDocument(assignmentSchema, target, caller);
-  const [job, reporter, eventsSnapshot] = await Promise.all([
+  const reporter = await readCallerAssignment(transaction, context, member);
+  const [job, eventsSnapshot] = await Promise.all([
     readJob(context, member.jobId),
-    readCallerAssignment(transaction, context, member),
     transaction.get(queryStatusEvents(firestore, member)),
   ]);
 

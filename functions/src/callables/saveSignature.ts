@@ -24,12 +24,12 @@ async function readCrewRecords(
 ): Promise<CrewRecords> {
   const { firestore, request, caller } = context;
   const job = { id: request.jobId, companyId: caller.companyId };
-  const [assignments, timeEntries] = await Promise.all([
+  const [assignments] = await Promise.all([
     transaction.get(queryByJob(firestore, 'assignments', job).where('answer', '==', 'accepted')),
-    transaction.get(queryByJob(firestore, 'timeEntries', job)),
     // Refuses a job of another company.
     readJob(context, job.id),
   ]);
+  const timeEntries = await transaction.get(queryByJob(firestore, 'timeEntries', job));
   return {
     assignments: parseOrSkipDocuments(assignmentSchema, assignments.docs),
     timeEntries: parseOrSkipDocuments(timeEntrySchema, timeEntries.docs),

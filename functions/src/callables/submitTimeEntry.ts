@@ -17,9 +17,9 @@ async function applyTimeEntry(
 ): Promise<void> {
   const { firestore, request, caller, target, now } = context;
   const member = requireCompanyDocument(assignmentSchema, target, caller);
-  const [job, editor, entrySnapshot] = await Promise.all([
+  const editor = await readCallerAssignment(transaction, context, member);
+  const [job, entrySnapshot] = await Promise.all([
     readJob(context, member.jobId),
-    readCallerAssignment(transaction, context, member),
     transaction.get(firestore.doc(`timeEntries/${member.id}`)),
   ]);
 

@@ -7,7 +7,7 @@ export interface PushDelivery {
   message: PushMessage;
 }
 
-export interface PushResult {
+interface PushResult {
   /** Tokens that the platform reported as permanently unregistered. */
   unregisteredTokens: string[];
 }
