@@ -1,18 +1,13 @@
 import { createFirebaseClients } from '@/services/firebase/firebaseClients';
-import type { SecureStorage } from '@/services/storage/types';
 import type { FirebaseClients } from '@/services/types';
-import { connectAuthEmulator } from 'firebase/auth';
+import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { AUTH_PORT, FIRESTORE_PORT, FUNCTIONS_PORT, PROJECT_ID } from './emulatorSettings';
 
-export function createEmulatorClients(
-  host: string,
-  secureStorage: SecureStorage,
-  appName?: string,
-): FirebaseClients {
+export function createEmulatorClients(host: string, persistence: Persistence): FirebaseClients {
   const options = { projectId: PROJECT_ID, apiKey: 'demo-api-key' };
-  const clients = createFirebaseClients(options, secureStorage, appName);
+  const clients = createFirebaseClients(options, persistence);
   connectAuthEmulator(clients.auth, `http://${host}:${AUTH_PORT}`, { disableWarnings: true });
   connectFirestoreEmulator(clients.firestore, host, FIRESTORE_PORT);
   connectFunctionsEmulator(clients.functions, host, FUNCTIONS_PORT);

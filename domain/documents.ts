@@ -134,7 +134,6 @@ export const timeEntrySchema = v.object({
 export type TimeEntry = v.InferOutput<typeof timeEntrySchema>;
 
 export const ABSENCE_TYPES = ['vacation', 'sick', 'other'] as const;
-export type AbsenceType = (typeof ABSENCE_TYPES)[number];
 
 export const absenceSchema = v.object({
   ...companyDocumentEntries,

@@ -2,7 +2,7 @@ import { getMonthRange, parseCalendarDate, shiftDate } from './calendarDates';
 import { addMilliseconds, DAY_MS, toInstant } from './instants';
 
 export const LIVE_WINDOW_DAYS = 14;
-const MAX_JOB_DAYS = 7;
+export const MAX_JOB_DAYS = 7;
 const ACTIVITY_MARGIN_DAYS = 2;
 
 /** Selects jobs by their end: `from <= end < to`. */
@@ -29,4 +29,10 @@ export function getActivityWindow({ from, to }: JobWindow): JobWindow {
     from: addMilliseconds(from, -(MAX_JOB_DAYS + ACTIVITY_MARGIN_DAYS) * DAY_MS),
     to: to && addMilliseconds(to, ACTIVITY_MARGIN_DAYS * DAY_MS),
   };
+}
+
+/** An older copy of `month` lacks the hours worked between its sync and the live window. */
+export function getMinimumSyncTime(month: string, liveWindow: JobWindow): string {
+  const monthEnd = getMonthWindow(month).to ?? liveWindow.from;
+  return monthEnd < liveWindow.from ? monthEnd : liveWindow.from;
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { absenceSchema, statusEventSchema } from './documents';
-import { idSchema, instantSchema, timeZoneSchema } from './primitives';
+import { freeTextSchema, idSchema, instantSchema, timeZoneSchema } from './primitives';
 import { REFUSAL_REASONS } from './refusals';
 import {
   answerInvitationRequestSchema,
@@ -20,7 +20,6 @@ const jobSummarySchema = v.object({
 export type JobSummary = v.InferOutput<typeof jobSummarySchema>;
 
 const absenceSummarySchema = v.pick(absenceSchema, ['type', 'from', 'to']);
-export type AbsenceSummary = v.InferOutput<typeof absenceSummarySchema>;
 
 // Only `payload` is sent. The item's ID becomes the requestId or the document ID.
 export const outboxActionSchema = v.variant('type', [
@@ -31,7 +30,10 @@ export const outboxActionSchema = v.variant('type', [
   }),
   v.object({
     type: v.literal('status'),
-    payload: v.omit(statusEventSchema, ['id']),
+    payload: v.object({
+      ...v.omit(statusEventSchema, ['id']).entries,
+      note: v.nullish(freeTextSchema),
+    }),
     job: jobSummarySchema,
   }),
   v.object({

@@ -68,11 +68,21 @@ describe('getPrefill without a saved form', () => {
   });
 
   it('prefers the submitted entry to the statuses', () => {
-    const entry = buildTimes('07:00', '15:00');
+    const times = buildTimes('07:00', '15:00');
+    const entry = { ...times, updatedAt: buildInstant('17:05') };
 
     expect(getPrefill({ ...INPUTS, ...buildTaps('08:00', '17:00'), entry })).toEqual({
       source: 'entry',
-      times: entry,
+      times,
+    });
+  });
+
+  it('replaces the planned end of an entry by a Finished that was tapped after submitting', () => {
+    const entry = { ...PLANNED_TIMES, updatedAt: buildInstant('16:00') };
+
+    expect(getPrefill({ ...INPUTS, ...buildTaps('08:00', '17:00'), entry })).toEqual({
+      source: 'entryAndStatuses',
+      times: buildTimes('08:00', '17:00'),
     });
   });
 });
@@ -82,7 +92,11 @@ describe('getPrefill with a saved form', () => {
     const times = buildTimes('07:00', '15:00');
 
     expect(
-      getPrefill({ ...INPUTS, draft: saveForm(times, '17:00'), entry: PLANNED_TIMES }),
+      getPrefill({
+        ...INPUTS,
+        draft: saveForm(times, '17:00'),
+        entry: { ...PLANNED_TIMES, updatedAt: buildInstant('16:30') },
+      }),
     ).toEqual({ source: 'draft', times });
   });
 

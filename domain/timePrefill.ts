@@ -15,8 +15,15 @@ import {
  */
 const MIN_TAPPED_SPAN_MINUTES = 2;
 
-export type PrefillSource =
-  'planned' | 'statuses' | 'startedOnly' | 'finishedOnly' | 'draft' | 'draftAndStatuses' | 'entry';
+type PrefillSource =
+  | 'planned'
+  | 'statuses'
+  | 'startedOnly'
+  | 'finishedOnly'
+  | 'draft'
+  | 'draftAndStatuses'
+  | 'entry'
+  | 'entryAndStatuses';
 
 export interface Prefill {
   times: WorkedTimes;
@@ -28,7 +35,7 @@ interface PrefillInputs {
   startedAt?: string;
   finishedAt?: string;
   draft?: Draft;
-  entry?: WorkedTimes;
+  entry?: WorkedTimes & { updatedAt: string };
   now: Date;
 }
 
@@ -86,7 +93,13 @@ function prefillFromDraft(inputs: PrefillInputs, form: DraftForm): Prefill {
 /** The times that the form opens with: a draft, the submitted entry, the statuses or the plan. */
 export function getPrefill(inputs: PrefillInputs): Prefill {
   if (inputs.draft?.form) return prefillFromDraft(inputs, inputs.draft.form);
-  if (inputs.entry) return { times: normalizeWorkedTimes(inputs.entry), source: 'entry' };
+  if (inputs.entry) {
+    const { times, source } = prefillFromDraft(inputs, {
+      times: inputs.entry,
+      savedAt: inputs.entry.updatedAt,
+    });
+    return { times, source: source === 'draft' ? 'entry' : 'entryAndStatuses' };
+  }
   return prefillFromStatuses(inputs);
 }
 

@@ -4,7 +4,7 @@ import { useOverlayItems, useRefusedItems } from './useOutbox';
 import { useSyncedList } from './useSyncedList';
 import { useAccount, useSession } from '@/contexts/SessionContext';
 import { type Booking, buildBookings, compareBookingsByStart } from '@/domain/bookings';
-import { getMonthWindow } from '@/domain/jobWindows';
+import { getMinimumSyncTime, getMonthWindow } from '@/domain/jobWindows';
 import { type BookingLists, defineMonthLists } from '@/services/lists/listDefinitions';
 
 interface BookingsResult {
@@ -19,7 +19,8 @@ export interface JobReference {
   month?: string;
 }
 
-function useBookingLists(lists: BookingLists | undefined): BookingsResult {
+/** Lists that were last synced before `minimumSyncedAt` count as not loaded. */
+function useBookingLists(lists: BookingLists | undefined, minimumSyncedAt = ''): BookingsResult {
   const { company } = useAccount();
   const jobs = useSyncedList(lists?.jobs);
   const assignments = useSyncedList(lists?.assignments);
@@ -27,9 +28,9 @@ function useBookingLists(lists: BookingLists | undefined): BookingsResult {
   const timeEntries = useSyncedList(lists?.timeEntries);
   const overlayItems = useOverlayItems();
   const refusedItems = useRefusedItems();
-  const loadState = useLoadState([jobs, assignments, statusEvents, timeEntries]);
+  const { status, syncedAt } = useLoadState([jobs, assignments, statusEvents, timeEntries]);
   // With only some lists loaded, a job would wrongly show its hours as missing.
-  const isLoaded = loadState.syncedAt !== null;
+  const isLoaded = syncedAt !== null && syncedAt >= minimumSyncedAt;
 
   const bookings = useMemo(() => {
     if (!isLoaded) return [];
@@ -53,7 +54,7 @@ function useBookingLists(lists: BookingLists | undefined): BookingsResult {
     refusedItems,
   ]);
 
-  return { bookings, loadState };
+  return { bookings, loadState: { status, syncedAt: isLoaded ? syncedAt : null } };
 }
 
 /** The bookings whose job ended in the last 14 days or ends later. */
@@ -69,7 +70,7 @@ export function useBookingsWithMonth(month: string | undefined): BookingsResult 
     return isCoveredByLiveLists ? undefined : defineMonthLists(scope, month);
   }, [scope, liveWindow, month]);
   const live = useLiveBookings();
-  const monthly = useBookingLists(monthLists);
+  const monthly = useBookingLists(monthLists, month && getMinimumSyncTime(month, liveWindow));
 
   const bookings = useMemo(() => {
     const liveJobIds = new Set(live.bookings.map(({ job }) => job.id));

@@ -5,7 +5,7 @@ import { useSession } from '@/contexts/SessionContext';
 import type { OutboxItem, RefusedItem } from '@/domain/outboxItems';
 import { listOverlayItems, type OverlayItem } from '@/domain/overlay';
 import type { OutboxState } from '@/services/outbox/types';
-import { restoreDraft } from '@/services/session/openSession';
+import { restoreDraft } from '@/services/session/restoreDraft';
 
 export function useOutboxState(): OutboxState {
   return useStore(useSession().outbox.store);
@@ -33,7 +33,11 @@ export function useOutboxControls(): OutboxControls {
   return {
     retrySending: outbox.retrySending,
     discardItem(item) {
-      void saveLocally(restoreDraft(item, drafts).then(() => outbox.removeItem(item.id)));
+      void saveLocally(
+        restoreDraft(item, outbox.store.getState().queuedItems, drafts).then(() =>
+          outbox.removeItem(item.id),
+        ),
+      );
     },
     dismissRefusal: (item) => void saveLocally(outbox.removeItem(item.id)),
   };

@@ -17,7 +17,9 @@ export function useUnseenChanges({ job, assignment }: Booking, isVisible: boolea
     if (!shouldMarkSeen) return;
     saveLastSeenVersion(assignment.id, job.version, services);
     // Offline, no snapshot follows the write.
-    lists.patchDocument(liveLists.assignments, { id: assignment.id, lastSeenVersion: job.version });
+    const storedAssignment = lists.findDocument(liveLists.assignments, assignment.id);
+    if (!storedAssignment) return;
+    lists.putDocument(liveLists.assignments, { ...storedAssignment, lastSeenVersion: job.version });
   }, [shouldMarkSeen, assignment.id, job.version, lists, liveLists, services]);
 
   return getUnseenChanges(job, versionSeenBeforeVisit);

@@ -265,8 +265,6 @@ export const de: Translations = {
     breakEnd: 'Ende von Pause {{number}}',
     removeBreak: 'Pause {{number}} entfernen',
     breakLimit: 'Ein Eintrag kann bis zu {{limit}} Pausen haben',
-    breakWarning:
-      'Das sind über 6 Stunden mit weniger als 30 Minuten Pause. Wenn das stimmt, kannst du trotzdem senden.',
     clockChange:
       'In dieser Schicht wird die Uhr umgestellt. Die Nettozeit zählt die wirklich vergangene Zeit.',
     saveDraft: 'Als Entwurf',
@@ -297,6 +295,12 @@ export const de: Translations = {
       breakOutsideSpan: 'Diese Pause muss zwischen Beginn und Ende liegen',
       breakOverlap: 'Diese Pause überschneidet sich mit einer anderen',
     },
+    warnings: {
+      shortBreak:
+        'Das sind über 6 Stunden mit weniger als 30 Minuten Pause. Wenn das stimmt, kannst du trotzdem senden.',
+      longBreak: 'Eine Pause ist über 2 Stunden lang. Prüfe, ob die Pausenuhr weitergelaufen ist.',
+      futureEnd: 'Dieses Ende liegt noch in der Zukunft. Sende nur wirklich gearbeitete Stunden.',
+    },
     sources: {
       planned: 'Aus den geplanten Zeiten übernommen. Prüfe alles vor dem Senden.',
       statuses:
@@ -308,6 +312,8 @@ export const de: Translations = {
         'Dieser Entwurf liegt nur auf deinem Handy. Deine Dispo bekommt ihn, wenn du ihn sendest.',
       draftAndStatuses:
         'Aus deinem Entwurf und deinen späteren Meldungen übernommen. Prüfe alles vor dem Senden.',
+      entryAndStatuses:
+        'Du hast nach dem Senden weitere Zeiten gemeldet. Prüfe alles und sende noch einmal.',
       entry:
         'Du kannst diese Stunden ändern und neu senden, bis sie quittiert oder abgerechnet sind.',
     },

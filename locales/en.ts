@@ -260,8 +260,6 @@ export const en = {
     breakEnd: 'Break {{number}} end',
     removeBreak: 'Remove break {{number}}',
     breakLimit: 'An entry can have up to {{limit}} breaks',
-    breakWarning:
-      'That’s over 6 hours with less than 30 minutes of break. If it’s right, you can still submit.',
     clockChange:
       'The clocks change during this shift. Net hours count the time that really passed.',
     saveDraft: 'Save draft',
@@ -292,6 +290,12 @@ export const en = {
       breakOutsideSpan: 'This break must lie between start and end',
       breakOverlap: 'This break overlaps another one',
     },
+    warnings: {
+      shortBreak:
+        'That’s over 6 hours with less than 30 minutes of break. If it’s right, you can still submit.',
+      longBreak: 'One break is over 2 hours long. Check that the break timer wasn’t left running.',
+      futureEnd: 'This end time is still to come. Submit only hours that were really worked.',
+    },
     sources: {
       planned: 'Filled in from the planned times. Check it before you submit.',
       statuses: 'Filled in from your Started, break and Finished taps. Check it before you submit.',
@@ -302,6 +306,8 @@ export const en = {
       draft: 'This draft is only on your phone. Your dispatcher gets it when you submit.',
       draftAndStatuses:
         'Filled in from your draft and the taps you made since. Check it before you submit.',
+      entryAndStatuses:
+        'You tapped more after submitting. Check these times and submit them again.',
       entry: 'You can change these hours and submit again until they are signed or invoiced.',
     },
     readOnly: {

@@ -65,8 +65,14 @@ export class Formatter {
     const isCurrentYear = [from, to].every((date) => parseCalendarDate(date).year === currentYear);
     const style = isCurrentYear ? 'dayMonth' : 'dayMonthYear';
     if (from === to) return this.formatDate(from, style);
-    const fromStyle = getMonth(from) === getMonth(to) ? 'dayMonth' : style;
-    return `${this.formatDate(from, fromStyle)} – ${this.formatDate(to, style)}`;
+    const lastDate = this.formatDate(to, style);
+    const lastDay = parseCalendarDate(to).day;
+    // Hermes has no Intl formatRange, so the day number is widened to a range, as in "7–11 Jun".
+    const textAroundDay = lastDate.split(new RegExp(`\\b${lastDay}\\b`));
+    if (getMonth(from) === getMonth(to) && textAroundDay.length === 2) {
+      return textAroundDay.join(`${parseCalendarDate(from).day}–${lastDay}`);
+    }
+    return `${this.formatDate(from, style)} – ${lastDate}`;
   }
 
   formatTime(instant: string, timeZone: string): string {

@@ -1,5 +1,8 @@
 import type { TextStyle } from 'react-native';
 
+/** Headlines stop growing at this size, as they do in the system's own non-linear scaling. */
+export const MAX_SCALED_FONT_SIZE = 40;
+
 export const typography = {
   duration: {
     fontSize: 36,
@@ -21,3 +24,10 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+const MAX_HEADLINE_LENGTH = 36;
+
+/** At headline size, a long name would fill a small screen. */
+export function getHeadlineVariant(text: string, preferredVariant: TextVariant): TextVariant {
+  return text.length > MAX_HEADLINE_LENGTH ? 'cardTitle' : preferredVariant;
+}

@@ -88,15 +88,18 @@ function CrewOverview({ booking, crew, loadState }: LoadedCrew): ReactElement {
       ))}
     </View>
   );
+  const signatureBlocker = getSignatureBlocker(crew);
   const footer = (
     <>
       <SignatureBlockerNote crew={crew} />
-      <Button
-        icon={SignatureIcon}
-        label={t('signature.collect')}
-        isDisabled={getSignatureBlocker(crew) !== null}
-        onPress={() => openJobScreen('Signature', booking)}
-      />
+      {signatureBlocker !== 'allLocked' && (
+        <Button
+          icon={SignatureIcon}
+          label={t('signature.collect')}
+          isDisabled={signatureBlocker !== null}
+          onPress={() => openJobScreen('Signature', booking)}
+        />
+      )}
     </>
   );
 

@@ -37,6 +37,7 @@ import { useCalendarEntry } from '@/hooks/useCalendar';
 import { useNow } from '@/hooks/useNow';
 import { useUnseenChanges } from '@/hooks/useUnseenChanges';
 import { spacing } from '@/theme/metrics';
+import { getHeadlineVariant } from '@/theme/typography';
 
 function JobActions({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
@@ -127,7 +128,7 @@ function JobDetail({ booking }: { booking: Booking }): ReactElement {
     <ScrollScreen footer={renderFooter()}>
       <View>
         <SplitRow>
-          <AppText role="heading" variant="jobTitle">
+          <AppText role="heading" variant={getHeadlineVariant(job.title, 'jobTitle')}>
             {job.title}
           </AppText>
           <Badge {...getBookingBadge(booking, now, t, formatter)} />
@@ -136,7 +137,7 @@ function JobDetail({ booking }: { booking: Booking }): ReactElement {
       </View>
       <BookingNotice booking={booking} />
       <RefusalBanners items={booking.refusedItems} />
-      {changes.length > 0 && job.state !== 'cancelled' && (
+      {changes.length > 0 && (isInvitation || isActiveBooking(booking)) && (
         <ChangeBanner changes={changes} timeZone={timeZone} />
       )}
       {conflicts && <ConflictBanner conflicts={conflicts} />}

@@ -73,6 +73,11 @@ const TabNavigator = memo(function TabNavigator({
           marginHorizontal: -spacing.xs,
           maxWidth: 120,
         },
+        tabBarBadgeStyle: {
+          fontSize: typography.badge.fontSize,
+          fontWeight: '700',
+          end: -spacing.sm,
+        },
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
       }}

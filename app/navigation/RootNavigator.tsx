@@ -85,6 +85,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen
           name="JobDetail"
           component={JobDetailScreen}
+          getId={({ params }) => params.jobId}
           options={{ title: t('jobs.detailTitle') }}
         />
         <Stack.Screen
@@ -100,6 +101,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen
           name="TimeEntry"
           component={TimeEntryScreen}
+          getId={({ params }) => params.assignmentId ?? params.jobId}
           options={{ title: t('time.title') }}
         />
         <Stack.Screen name="Crew" component={CrewScreen} options={{ title: t('crew.title') }} />

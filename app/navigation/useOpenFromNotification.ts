@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useStackNavigation } from './routes';
 import { useServices } from '@/contexts/ServicesContext';
 
-/** Opens the subject of a tapped push or reminder, on top of any form in progress. */
+/** Opens the subject of a tapped push or reminder, or returns to it if it is already open. */
 export function useOpenFromNotification(): void {
   const navigation = useStackNavigation();
   const { pushGateway } = useServices();
@@ -11,7 +11,8 @@ export function useOpenFromNotification(): void {
     () =>
       pushGateway.onOpen(({ kind, jobId }) => {
         const isAboutHours = kind === 'correction' || kind === 'hoursReminder';
-        if (jobId) navigation.push(isAboutHours ? 'TimeEntry' : 'JobDetail', { jobId });
+        if (jobId)
+          navigation.navigate(isAboutHours ? 'TimeEntry' : 'JobDetail', { jobId }, { pop: true });
         if (kind === 'absenceDecision') navigation.popTo('Tabs', { screen: 'Absences' });
         if (kind === 'outboxReminder') navigation.navigate('Outbox');
       }),

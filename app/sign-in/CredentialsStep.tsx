@@ -9,6 +9,7 @@ import { AppMark } from '@/components/sign-in/AppMark';
 import type { SelectedCompany } from '@/services/session/accountStorage';
 import type { SignOutReason } from '@/services/session/watchAccount';
 import { spacing } from '@/theme/metrics';
+import { getHeadlineVariant } from '@/theme/typography';
 
 interface CredentialsStepProps {
   company: SelectedCompany;
@@ -26,7 +27,12 @@ export function CredentialsStep({
     <>
       <View style={styles.heading}>
         <CompanyLogo company={company} size={88} />
-        <AppText role="heading" variant="tabTitle" isCentered style={styles.companyName}>
+        <AppText
+          role="heading"
+          variant={getHeadlineVariant(company.name, 'tabTitle')}
+          isCentered
+          style={styles.companyName}
+        >
           {company.name}
         </AppText>
         <View style={styles.code}>

@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorRole, Tone } from '@/theme/colors';
-import { type TextVariant, typography } from '@/theme/typography';
+import { MAX_SCALED_FONT_SIZE, type TextVariant, typography } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
-
-/** Headlines stop growing at this size, as they do in the system's own non-linear scaling. */
-const MAX_SCALED_FONT_SIZE = 40;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -26,10 +23,11 @@ export function AppText({
   const { colors, tones } = useTheme();
   return (
     <Text
+      android_hyphenationFrequency="normal"
       maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / typography[variant].fontSize}
       style={[
         typography[variant],
-        { color: tone ? tones[tone].text : colors[color], flexShrink: 1 },
+        { color: tone ? tones[tone].text : colors[color], flexShrink: 1, maxWidth: '100%' },
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -23,7 +23,7 @@ function getInitials(name: string): string {
 }
 
 function getNameTone(name: string): Tone {
-  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const checksum = name.length + name.charCodeAt(0);
   return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'blue';
 }
 

@@ -88,7 +88,10 @@ export function NoteSheet(props: NoteSheetProps): ReactElement {
   );
 
   return (
-    <Sheet title={props.title} onClose={requestClose}>
+    <Sheet
+      title={isConfirmingDiscard ? t('common.discardTitle') : props.title}
+      onClose={requestClose}
+    >
       {props.precedingStep ?? (isConfirmingDiscard ? confirmation : form)}
     </Sheet>
   );

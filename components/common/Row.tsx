@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: spacing.md,
   },
-  // A trailing element that would squeeze the texts below half the width moves under them.
+  // A trailing element that would squeeze the texts to about half the width moves under them.
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

@@ -39,7 +39,11 @@ export function ScrollScreen({ children, footer }: ScreenProps): ReactElement {
   const styles = useStyles();
   return (
     <Screen footer={footer}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
     </Screen>

@@ -2,9 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { CompanyLogo } from './CompanyLogo';
-import { SplitRow } from './SplitRow';
 import { useAccount } from '@/contexts/SessionContext';
-import { spacing } from '@/theme/metrics';
+import { CONTROL_HEIGHT } from '@/theme/metrics';
 
 interface TabHeaderProps {
   title: string;
@@ -14,24 +13,22 @@ interface TabHeaderProps {
 export function TabHeader({ title, action }: TabHeaderProps): ReactElement {
   const { company } = useAccount();
   return (
-    <SplitRow>
-      <View style={styles.identity}>
-        <CompanyLogo company={company} size={44} />
-        <View style={styles.texts}>
-          <AppText variant="caption" color="secondary" numberOfLines={1}>
-            {company.name}
-          </AppText>
-          <AppText role="heading" variant="tabTitle" numberOfLines={1} adjustsFontSizeToFit>
-            {title}
-          </AppText>
-        </View>
+    <View style={styles.header}>
+      <CompanyLogo company={company} size={44} />
+      <View style={styles.texts}>
+        <AppText variant="caption" color="secondary" numberOfLines={1}>
+          {company.name}
+        </AppText>
+        <AppText role="heading" variant="tabTitle" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </AppText>
       </View>
       {action}
-    </SplitRow>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, maxWidth: '100%' },
-  texts: { flexShrink: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: CONTROL_HEIGHT },
+  texts: { flex: 1 },
 });

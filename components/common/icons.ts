@@ -30,6 +30,7 @@ export { default as EraserIcon } from 'lucide-react-native/icons/eraser';
 export { default as EyeIcon } from 'lucide-react-native/icons/eye';
 export { default as EyeOffIcon } from 'lucide-react-native/icons/eye-off';
 export { default as FlagIcon } from 'lucide-react-native/icons/flag';
+export { default as FootprintsIcon } from 'lucide-react-native/icons/footprints';
 export { default as HistoryIcon } from 'lucide-react-native/icons/history';
 export { default as HourglassIcon } from 'lucide-react-native/icons/hourglass';
 export { default as InboxIcon } from 'lucide-react-native/icons/inbox';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { type Crew, getSignatureBlocker, type SignatureBlocker } from '@/domain/crews';
 import { MAX_SIGNED_ENTRY_COUNT } from '@/domain/limits';
 
-const MAX_LISTED_NAMES = 3;
+const MAX_LISTED_NAMES = 2;
 
 function describeBlocker(blocker: SignatureBlocker, crew: Crew, t: TFunction): string {
   if (blocker === 'allLocked') return t('signature.allLocked');

@@ -13,7 +13,7 @@ import { joinDetails } from '@/locales/formatter';
 import { spacing } from '@/theme/metrics';
 
 /** The rows scroll within this share of the window, so that the pad stays in reach below them. */
-const MAX_ROWS_HEIGHT_RATIO = 0.26;
+const MAX_ROWS_HEIGHT_RATIO = 0.3;
 
 interface SignatureSummaryProps {
   booking: Booking;

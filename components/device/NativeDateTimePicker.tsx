@@ -10,14 +10,19 @@ import type { DateTimePickerProps } from '@/services/device/types';
 import { useTheme } from '@/theme/useTheme';
 
 function AndroidPicker(props: DateTimePickerProps): null {
-  const { localization } = useServices();
+  const { localization, crashReporter } = useServices();
   const { mode } = props;
+
+  // The dialog outlives renders, and the form's values can change while it is open.
+  const confirmDate = useEffectEvent((date: Date) =>
+    props.onConfirm(formatPickedValue(date, props)),
+  );
 
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
       ...getNativePickerOptions(props),
       is24Hour: localization.getSettings().uses24HourClock,
-      onValueChange: (_event, date) => props.onConfirm(formatPickedValue(date, mode)),
+      onValueChange: (_event, date) => confirmDate(date),
       onDismiss: props.onDismiss,
       onError: props.onDismiss,
     });
@@ -25,8 +30,8 @@ function AndroidPicker(props: DateTimePickerProps): null {
 
   useEffect(() => {
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss(mode);
-  }, [mode]);
+    return () => void DateTimePickerAndroid.dismiss(mode).catch(crashReporter.reportError);
+  }, [mode, crashReporter]);
 
   return null;
 }
@@ -50,7 +55,7 @@ function IosPicker(props: DateTimePickerProps): ReactElement {
       />
       <Button
         label={t('common.done')}
-        onPress={() => props.onConfirm(formatPickedValue(date, props.mode))}
+        onPress={() => props.onConfirm(formatPickedValue(date, props))}
       />
     </Sheet>
   );

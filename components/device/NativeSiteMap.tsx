@@ -26,7 +26,10 @@ export function NativeSiteMap({
 }: SiteMapProps): ReactElement {
   const { colors, isDark } = useTheme();
   const mapRef = useRef<MapView>(null);
-  const [isReady, setReady] = useState(false);
+  const [isLoaded, setLoaded] = useState(false);
+  const [hasLayout, setHasLayout] = useState(false);
+  // Google Maps throws when its camera is fitted before the view has a size.
+  const isReady = isLoaded && hasLayout;
   const siteRegion = { ...toLatLng(site), ...SITE_ZOOM };
   const hasUserPosition = userPosition !== null;
 
@@ -49,7 +52,8 @@ export function NativeSiteMap({
       ref={mapRef}
       style={StyleSheet.absoluteFill}
       initialRegion={siteRegion}
-      onMapReady={() => setReady(true)}
+      onMapReady={() => setLoaded(true)}
+      onLayout={() => setHasLayout(true)}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       showsUserLocation={hasUserPosition}
       userLocationAnnotationTitle={userLabel}

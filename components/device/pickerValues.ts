@@ -2,27 +2,29 @@
 // a Date stand for exactly one wall-clock value, whatever the zones of the phone and the job.
 import type { DateTimePickerProps } from '@/services/device/types';
 
-type PickerMode = DateTimePickerProps['mode'];
-
 const REFERENCE_DATE = '2000-01-01';
 
 interface NativePickerOptions {
-  mode: PickerMode;
+  mode: DateTimePickerProps['mode'];
   value: Date;
   minimumDate: Date | undefined;
   maximumDate: Date | undefined;
   timeZoneName: string;
 }
 
-export function getNativePickerOptions({
-  mode,
-  value,
-  minimumDate,
-  maximumDate,
-}: DateTimePickerProps): NativePickerOptions {
+/** Before API level 26, Android applies the bounds in the phone's zone and can be a day off. */
+function clampDate(date: string, { minimumDate, maximumDate }: DateTimePickerProps): string {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  return maximumDate && date > maximumDate ? maximumDate : date;
+}
+
+export function getNativePickerOptions(props: DateTimePickerProps): NativePickerOptions {
+  const { mode, value, minimumDate, maximumDate } = props;
   return {
     mode,
-    value: new Date(mode === 'date' ? `${value}T12:00:00Z` : `${REFERENCE_DATE}T${value}:00Z`),
+    value: new Date(
+      mode === 'date' ? `${clampDate(value, props)}T12:00:00Z` : `${REFERENCE_DATE}T${value}:00Z`,
+    ),
     minimumDate: minimumDate ? new Date(`${minimumDate}T12:00:00Z`) : undefined,
     maximumDate: maximumDate ? new Date(`${maximumDate}T12:00:00Z`) : undefined,
     timeZoneName: 'UTC',
@@ -30,7 +32,7 @@ export function getNativePickerOptions({
 }
 
 /** Returns `YYYY-MM-DD` in date mode and `HH:mm` in time mode. */
-export function formatPickedValue(date: Date, mode: PickerMode): string {
+export function formatPickedValue(date: Date, props: DateTimePickerProps): string {
   const [datePart = '', timePart = ''] = date.toISOString().split('T');
-  return mode === 'date' ? datePart : timePart.slice(0, 'HH:mm'.length);
+  return props.mode === 'date' ? clampDate(datePart, props) : timePart.slice(0, 'HH:mm'.length);
 }

@@ -21,6 +21,7 @@ import { type Booking, listUnseenChanges } from '@/domain/bookings';
 import { hasReachedStatus } from '@/domain/statuses';
 import { joinDetails } from '@/locales/formatter';
 import { radii, shadows, spacing } from '@/theme/metrics';
+import { getHeadlineVariant } from '@/theme/typography';
 import { createStylesHook } from '@/theme/useTheme';
 
 interface CurrentJobCardProps {
@@ -60,7 +61,11 @@ export const CurrentJobCard = memo(function CurrentJobCard({
           </View>
         </SplitRow>
         <View>
-          <AppText variant="jobTitle" color="onPrimary">
+          <AppText
+            variant={getHeadlineVariant(job.title, 'jobTitle')}
+            numberOfLines={2}
+            color="onPrimary"
+          >
             {job.title}
           </AppText>
           <AppText variant="detail" color="onPrimary">

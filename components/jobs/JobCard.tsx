@@ -36,13 +36,18 @@ export function JobCard({ booking, badge, onPress, children }: JobCardProps): Re
           <Badge {...badge} />
         </SplitRow>
         <View>
-          <AppText variant="cardTitle">{job.title}</AppText>
+          <AppText variant="cardTitle" numberOfLines={2}>
+            {job.title}
+          </AppText>
           <AppText variant="detail" color="secondary">
             {job.customerName}
           </AppText>
         </View>
         <View style={styles.facts}>
-          <IconLabel icon={ClockIcon} label={formatter.formatZonedTimeRange(job, timeZone)} />
+          <IconLabel
+            icon={ClockIcon}
+            label={formatter.formatZonedTimeRange(booking.timeEntry ?? job, timeZone)}
+          />
           <IconLabel icon={MapPinIcon} label={job.siteCity} />
           {booking.assignment.isTeamLead && (
             <IconLabel icon={StarIcon} label={t('jobs.teamLeader')} />

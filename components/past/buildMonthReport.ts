@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { getBookingBadge } from '@/components/jobs/bookingBadges';
-import type { Booking } from '@/domain/bookings';
+import { getEntryBadge } from '@/components/time/entryBadge';
+import { type Booking, isActiveBooking } from '@/domain/bookings';
 import type { MonthSummary } from '@/domain/monthSummaries';
 import { type Formatter, joinDetails } from '@/locales/formatter';
 import type { Account } from '@/services/session/accountStorage';
@@ -26,11 +27,15 @@ export function buildMonthReport(
   ];
   const jobs = bookings.map((booking) => {
     const { job, timeEntry, timeZone } = booking;
+    const badge =
+      timeEntry && isActiveBooking(booking)
+        ? getEntryBadge(timeEntry, t)
+        : getBookingBadge(booking, now, t, formatter);
     return [
       joinDetails([formatter.formatDay(job.start, timeZone), job.title, job.customerName]),
       joinDetails([
-        timeEntry && formatter.formatWorkedTimes(timeEntry, timeZone),
-        getBookingBadge(booking, now, t, formatter).label,
+        timeEntry && formatter.formatWorkedTimesWithNet(timeEntry, timeZone),
+        badge.label,
       ]),
     ];
   });

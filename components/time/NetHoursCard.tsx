@@ -42,7 +42,7 @@ export function NetHoursCard({
   return (
     <Card style={styles.card}>
       <SplitRow>
-        <AppText variant="detail" color="secondary">
+        <AppText variant="detail" color="secondary" numberOfLines={1} style={styles.label}>
           {joinDetails([t('time.netHours'), job.title])}
         </AppText>
         {badge && <Badge {...badge} />}
@@ -77,6 +77,7 @@ export function NetHoursCard({
 
 const useStyles = createStylesHook(({ colors, tones }) => ({
   card: { gap: 6, padding: spacing.gutter },
+  label: { flexGrow: 1, flexBasis: '40%' },
   timeline: {
     height: 12,
     borderRadius: radii.full,

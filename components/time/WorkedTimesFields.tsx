@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { BreakRow } from './BreakRow';
 import { ClockChangeNotice } from './ClockChangeNotice';
 import { InstantField } from './InstantField';
-import { Banner } from '@/components/common/Banner';
+import { TimeWarnings } from './TimeWarnings';
 import { FieldError } from '@/components/common/FieldError';
-import { PlusIcon, TriangleAlertIcon } from '@/components/common/icons';
+import { PlusIcon } from '@/components/common/icons';
 import { Row } from '@/components/common/Row';
 import { RowGroup } from '@/components/common/RowGroup';
 import { SectionHeader } from '@/components/common/SectionHeader';
@@ -16,7 +16,7 @@ import type { TimeSpan } from '@/domain/instants';
 import { MAX_BREAK_COUNT } from '@/domain/limits';
 import type { WorkedTimes } from '@/domain/primitives';
 import { addBreak, setEndDate, setEndTime, setStartDate, setStartTime } from '@/domain/timeInput';
-import { needsBreakWarning, validateWorkedTimes } from '@/domain/workedTimes';
+import { validateWorkedTimes } from '@/domain/workedTimes';
 
 interface WorkedTimesFieldsProps {
   booking: Booking;
@@ -88,8 +88,7 @@ export function WorkedTimesFields(props: WorkedTimesFieldsProps): ReactElement {
   const { t } = useTranslation();
   const isReadOnly = !onChange;
   const { timeZone } = booking;
-  const errors = validateWorkedTimes(times);
-  const endError = errors.find((error) => error.field === 'end');
+  const endError = validateWorkedTimes(times).find((error) => error.field === 'end');
 
   return (
     <>
@@ -118,9 +117,7 @@ export function WorkedTimesFields(props: WorkedTimesFieldsProps): ReactElement {
         </View>
       )}
       <BreakList {...props} />
-      {!isReadOnly && errors.length === 0 && needsBreakWarning(times) && (
-        <Banner tone="amber" icon={TriangleAlertIcon} message={t('time.breakWarning')} isAlert />
-      )}
+      {onChange && <TimeWarnings times={times} />}
       {onChange && <ClockChangeNotice times={times} timeZone={timeZone} onChange={onChange} />}
     </>
   );

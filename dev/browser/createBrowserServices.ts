@@ -5,6 +5,7 @@ import type { Services } from '@/services/types';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { browserLocalPersistence } from 'firebase/auth';
 import { createEmulatorClients } from '../emulatorClients';
 import { connectFakePushes } from '../fakes/connectFakePushes';
 import { createFakeCalendar } from '../fakes/fakeCalendar';
@@ -34,7 +35,7 @@ export function createBrowserServices(showNotice: (notice: SystemNotice) => void
   if (deniedFeatures.includes('location')) location.setPermission('denied');
 
   return {
-    firebase: createEmulatorClients(hostname, AsyncStorage),
+    firebase: createEmulatorClients(hostname, browserLocalPersistence),
     storage: AsyncStorage,
     secureStorage: AsyncStorage,
     pushGateway,

@@ -8,14 +8,13 @@ import {
 import { compareIsoStrings, DAY_MS } from '@/domain/instants';
 import { JOB_CONTENT_FIELDS } from '@/domain/jobChanges';
 import { getJobTimeZone } from '@/domain/jobs';
+import { MAX_JOB_DAYS } from '@/domain/jobWindows';
 import { freeTextSchema } from '@/domain/primitives';
 import * as v from 'valibot';
 import { readCompany } from './companies';
 import type { Dispatcher } from './connection';
 import { queryByCompany, readDocument, readDocuments } from './documents';
 import { parseDateTime, parseInput, requiredTextSchema, typedTimeZoneSchema } from './input';
-
-const MAX_JOB_DAYS = 7;
 
 const jobInputSchema = v.object({
   ...jobContentSchema.entries,

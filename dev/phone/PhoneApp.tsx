@@ -2,6 +2,7 @@ import { App } from '@/app/App';
 import { NativeDateTimePicker } from '@/components/device/NativeDateTimePicker';
 import { canShowNativeMap, NativeSiteMap } from '@/components/device/NativeSiteMap';
 import { createDeviceServices } from '@/services/createDeviceServices';
+import { createSecurePersistence } from '@/services/firebase/firebaseClients';
 import type { Services } from '@/services/types';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
@@ -18,7 +19,10 @@ const notices = createEmitter<SystemNotice>();
 const deviceServices = createDeviceServices();
 const services: Services = {
   ...deviceServices,
-  firebase: createEmulatorClients(emulatorHost, deviceServices.secureStorage),
+  firebase: createEmulatorClients(
+    emulatorHost,
+    createSecurePersistence(deviceServices.secureStorage),
+  ),
   pushGateway: connectFakePushes(emulatorHost, notices.emitValue),
   SiteMap: canShowNativeMap() ? NativeSiteMap : null,
   DateTimePicker: NativeDateTimePicker,

@@ -27,6 +27,10 @@
       textarea {
         outline: none;
       }
+      /* On a phone, icons do not shrink beside long text. */
+      svg {
+        flex-shrink: 0;
+      }
       /* react-native-web colours the thumb of a switch that is on, whatever its thumbColor. */
       div:has(+ input[role='switch']) {
         background-color: white !important;

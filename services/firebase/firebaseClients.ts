@@ -16,16 +16,18 @@ declare module 'firebase/auth' {
   export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
 }
 
-/** `appName` separates several sets of clients in one process. */
+export function createSecurePersistence(secureStorage: SecureStorage): Persistence {
+  return getReactNativePersistence(secureStorage);
+}
+
 export function createFirebaseClients(
   options: FirebaseOptions,
-  secureStorage: SecureStorage,
-  appName?: string,
+  persistence: Persistence,
 ): FirebaseClients {
-  const app = initializeApp(options, appName);
+  const app = initializeApp(options);
 
   return {
-    auth: initializeAuth(app, { persistence: getReactNativePersistence(secureStorage) }),
+    auth: initializeAuth(app, { persistence }),
     firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
     functions: getFunctions(app, FUNCTIONS_REGION),
   };

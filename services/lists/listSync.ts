@@ -27,10 +27,14 @@ export interface ListSync {
   restoreList: (definition: ListDefinition) => Promise<void>;
   /** Subscribers of the same list share one listener. */
   subscribeToList: (definition: ListDefinition) => Unsubscribe;
-  /** Changes a document locally, until the next server snapshot replaces it. */
-  patchDocument: <Document extends ListDocument>(
+  findDocument: <Document extends ListDocument>(
     definition: ListDefinition<Document>,
-    patch: Partial<Document> & ListDocument,
+    id: string,
+  ) => Document | undefined;
+  /** Adds or replaces a document of a loaded list locally, until the next server snapshot. */
+  putDocument: <Document extends ListDocument>(
+    definition: ListDefinition<Document>,
+    document: Document,
   ) => void;
   /** Restarts failed listeners. Resolves to whether the server answered for every list. */
   refreshLists: () => Promise<boolean>;
@@ -51,8 +55,10 @@ export function createListSync(
   const subscriptions = new Map<string, Subscription>();
   let isDisposed = false;
 
-  function getList({ name }: ListDefinition): SyncedList {
-    return queryClient.getQueryData<SyncedList>(getListQueryKey(name)) ?? UNLOADED_LIST;
+  function getList<Document extends ListDocument>({
+    name,
+  }: ListDefinition<Document>): SyncedList<Document> {
+    return queryClient.getQueryData<SyncedList<Document>>(getListQueryKey(name)) ?? UNLOADED_LIST;
   }
 
   function updateList(definition: ListDefinition, update: Partial<SyncedList>): void {
@@ -114,12 +120,12 @@ export function createListSync(
   return {
     restoreList,
     subscribeToList,
-    patchDocument(definition, patch) {
+    findDocument: (definition, id) =>
+      getList(definition).documents.find((document) => document.id === id),
+    putDocument(definition, document) {
       const { documents: currentDocuments, syncedAt } = getList(definition);
-      if (!syncedAt) return;
-      const documents = currentDocuments.map((document) =>
-        document.id === patch.id ? { ...document, ...patch } : document,
-      );
+      if (!syncedAt || isDisposed) return;
+      const documents = [...currentDocuments.filter(({ id }) => id !== document.id), document];
       updateList(definition, { documents });
       void listStorage.writeList(definition, { documents, syncedAt });
     },

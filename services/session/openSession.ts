@@ -2,10 +2,9 @@ import type { QueryClient } from '@tanstack/react-query';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import * as v from 'valibot';
 import type { Account } from './accountStorage';
-import { type Draft, draftSchema, setDraftTimes } from '@/domain/drafts';
+import { restoreDraft } from './restoreDraft';
+import { type Draft, draftSchema } from '@/domain/drafts';
 import { getLiveWindow, type JobWindow } from '@/domain/jobWindows';
-import type { OutboxItem } from '@/domain/outboxItems';
-import { normalizeWorkedTimes } from '@/domain/workedTimes';
 import { type CalendarSync, openCalendarSync } from '@/services/calendar/calendarSync';
 import { createQueryClient } from '@/services/lists/createQueryClient';
 import {
@@ -15,6 +14,7 @@ import {
 } from '@/services/lists/listDefinitions';
 import { createListStorage } from '@/services/lists/listStorage';
 import { createListSync, type ListSync } from '@/services/lists/listSync';
+import { retainSentItem } from '@/services/lists/retainSentItem';
 import { createItemSender } from '@/services/outbox/itemSender';
 import { openOutbox } from '@/services/outbox/openOutbox';
 import type { Outbox } from '@/services/outbox/types';
@@ -41,15 +41,6 @@ export interface Session {
   clearPhone: () => Promise<void>;
 }
 
-/** Moves the hours of an item that leaves the outbox unsent into a draft, unless one is newer. */
-export async function restoreDraft(item: OutboxItem, drafts: RecordStore<Draft>): Promise<void> {
-  if (item.type !== 'timeEntry') return;
-  const form = { times: normalizeWorkedTimes(item.payload), savedAt: item.createdAt };
-  await drafts.updateRecord(item.payload.assignmentId, (draft) =>
-    draft?.form && draft.form.savedAt > form.savedAt ? draft : setDraftTimes(draft, form),
-  );
-}
-
 /** Reads only local storage, so it never waits for the network. */
 export async function openSession(
   account: Account,
@@ -73,11 +64,16 @@ export async function openSession(
     openCalendarSync(workerId, services),
     ...[jobs, assignments, statusEvents, timeEntries].map(lists.restoreList),
   ]);
-  const outbox = await openOutbox({
+  const sendToServer = createItemSender(firebase, workerId);
+  const outbox: Outbox = await openOutbox({
     workerId,
     services,
-    sendItem: createItemSender(firebase, workerId),
-    onRefused: (item) => restoreDraft(item, drafts),
+    async sendItem(item) {
+      const result = await sendToServer(item);
+      if (result.outcome === 'sent') retainSentItem(item, { scope, liveLists, lists });
+      return result;
+    },
+    onRefused: (item) => restoreDraft(item, outbox.store.getState().queuedItems, drafts),
     onAccountDisabled,
   });
   const pushRegistrar = createPushRegistrar(workerId, services);
