@@ -47,7 +47,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly' } },
+    languageOptions: { globals: { __dirname: 'readonly', afterAll: 'readonly', jest: 'readonly' } },
   },
   {
     files: ['**/*.{ts,tsx}'],

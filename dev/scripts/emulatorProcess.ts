@@ -66,9 +66,11 @@ export async function spawnEmulators(
   const logFile = await open(LOG_PATH, 'w');
   const child = spawn(cliPath, ['emulators:exec', ...options, KEEP_ALIVE_SCRIPT], {
     cwd: REPOSITORY_DIRECTORY,
-    // Without a limit, the emulator spawns a process per concurrent request.
     env: {
+      // In a run of minutes, Java's optimizing compiler costs more CPU time than it saves.
+      JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1',
       ...process.env,
+      // Without a limit, the emulator spawns a process per concurrent request.
       FUNCTIONS_EMULATOR_PARALLEL: '2',
       XDG_CONFIG_HOME: CLI_SETTINGS_DIRECTORY,
     },

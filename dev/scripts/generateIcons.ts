@@ -2,8 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
-import { OFFLINE_CHROMIUM_ARGS } from './chromiumArgs';
-import { findChromium } from './prerequisites';
+import { getLaunchOptions } from '../chromium/launchOptions';
 import { REPOSITORY_DIRECTORY } from './processes';
 import { runMain } from './runMain';
 
@@ -25,7 +24,7 @@ interface Icon {
 }
 
 const ICONS: Icon[] = [
-  { fileName: 'app-mark.png', sizePx: 96, markScale: 0.62, background: 'rounded' },
+  { fileName: 'app-mark.png', sizePx: 264, markScale: 0.62, background: 'rounded' },
   { fileName: 'icon.png', sizePx: 1024, markScale: 0.62, background: 'square' },
   // Android launchers may mask everything outside a centred circle of 61% of the width.
   { fileName: 'adaptive-icon.png', sizePx: 1024, markScale: 0.37, background: 'none' },
@@ -45,10 +44,7 @@ function renderIconHtml(markSvg: string, icon: Icon): string {
 
 async function generateIcons(): Promise<void> {
   const markSvg = await readFile(path.join(ASSETS_DIRECTORY, 'mark.svg'), 'utf8');
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: OFFLINE_CHROMIUM_ARGS,
-  });
+  const browser = await chromium.launch(getLaunchOptions());
   try {
     const page = await browser.newPage();
     for (const icon of ICONS) {
