@@ -4,7 +4,6 @@ import type { Booking } from '@/domain/bookings';
 import type { Job } from '@/domain/documents';
 import { DAY_MS } from '@/domain/instants';
 import { useCalendarReconciliation } from '@/hooks/background/useCalendarReconciliation';
-import { useLocaleUpload } from '@/hooks/background/useLocaleUpload';
 import { useOutboxToasts } from '@/hooks/background/useOutboxToasts';
 import { useReminderScheduling } from '@/hooks/background/useReminderScheduling';
 import { useAbsences } from '@/hooks/useAbsences';
@@ -29,7 +28,6 @@ function CrewSubscription({ job }: { job: Job }): null {
 export function BackgroundTasks(): ReactElement[] {
   useAbsences();
   useCalendarReconciliation();
-  useLocaleUpload();
   useOutboxToasts();
   useReminderScheduling();
 

@@ -3,7 +3,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import type { Booking } from '@/domain/bookings';
 import { getUnseenChanges, type UnseenChange } from '@/domain/jobChanges';
-import { saveLastSeenVersion } from '@/services/firebase/directWrites';
+import { saveLastSeenVersion } from '@/services/firebase/saveLastSeenVersion';
 
 /** Marks the job as seen while `isVisible`, and keeps returning what was unseen until unmounted. */
 export function useUnseenChanges({ job, assignment }: Booking, isVisible: boolean): UnseenChange[] {

@@ -5,6 +5,8 @@ import { parseSnapshot } from '@/services/firebase/parseSnapshot';
 
 /** A healthy listener also emits cached snapshots briefly, for example while it reconnects. */
 const UNREACHABLE_DELAY_MS = 2000;
+/** Firestore emits nothing while Auth reloads the user, which can hang for a minute. */
+const FIRST_SNAPSHOT_TIMEOUT_MS = 8000;
 
 interface ListHandlers {
   /** Unchanged documents keep their identity, and so does the array when none has changed. */
@@ -21,7 +23,7 @@ export function listenToList(
 ): Unsubscribe {
   const documentsById = new Map<string, ListDocument>();
   let documents: ListDocument[] = [];
-  let unreachableTimer: ReturnType<typeof setTimeout> | undefined;
+  let unreachableTimer = setTimeout(handlers.onUnreachable, FIRST_SNAPSHOT_TIMEOUT_MS);
 
   function applyChanges(snapshot: QuerySnapshot): void {
     const changes = snapshot.docChanges();

@@ -51,6 +51,9 @@ export function watchAccount(
   }
 
   function applyWorker(snapshot: DocumentSnapshot): void {
+    // A deleted worker arrives as a denial. The SDK also reports a document as missing when a
+    // write to it is acknowledged before its first snapshot.
+    if (!snapshot.exists()) return;
     if (snapshot.get('active') !== true || snapshot.get('companyId') !== companyId) {
       endAccess();
       return;

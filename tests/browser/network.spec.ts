@@ -1,3 +1,4 @@
+import { changeJob } from '@/dev/dispatcher/jobs';
 import { expect } from '@playwright/test';
 import { dispatcher, readStoredAbsences, readStoredStatusEvents } from '../support/fixtures';
 import {
@@ -105,6 +106,20 @@ test('a connection that passes nothing delays neither start-up nor a status', as
 
   await expect(app.getText('Status queued')).toBeVisible();
   await expect(app.getText(/^Offline\. Last updated at/)).toBeVisible();
+});
+
+test('a session that started without a connection stays signed in after reconnecting', async ({ app, page, context }) => {
+  const { job } = await signInToRunningJob(app);
+  await page.route(EMULATOR_URL_PATTERN, (route) => route.abort());
+  await page.reload();
+  await app.waitForText(job.title);
+  await context.setOffline(true);
+  await page.unrouteAll();
+
+  await context.setOffline(false);
+  await changeJob(dispatcher, job.id, { notes: 'Use gate B' });
+
+  await expect(app.getText(/^Changed$/)).toBeVisible();
 });
 
 test.describe('after five failed attempts', () => {

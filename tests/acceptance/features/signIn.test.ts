@@ -118,6 +118,15 @@ it('signs out a worker who is deactivated while the app is open', async () => {
   await expectText(NOT_ENABLED);
 });
 
+it('signs out a worker whose document is deleted while the app is open', async () => {
+  const { worker } = await createWorkerScenario();
+  await launchPhone(worker);
+
+  await dispatcher.firestore.doc(`workers/${worker.id}`).delete();
+
+  await expectText(NOT_ENABLED);
+});
+
 it('ignores a session that the keychain kept across a reinstall', async () => {
   const { worker } = await createWorkerScenario();
   const phone = await launchPhone(worker);

@@ -1,4 +1,5 @@
 // Lets Firestore's WebChannel transport, which is written for browsers and phones, run in Node.
+const { setLogLevel } = require('firebase/firestore');
 
 const nodeFetch = globalThis.fetch;
 const nodeSetTimeout = globalThis.setTimeout;
@@ -15,4 +16,7 @@ globalThis.fetch = (input, init) => {
 
 // A closed channel leaves timers and requests behind, which would keep the process alive.
 globalThis.setTimeout = (...args) => nodeSetTimeout(...args).unref();
-afterAll(() => testFileController.abort());
+afterAll(() => {
+  setLogLevel('silent');
+  testFileController.abort();
+});
