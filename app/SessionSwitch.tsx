@@ -1,3 +1,4 @@
+import { LiveBookingsProvider } from '@/hooks/useBookings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackgroundTasks } from './BackgroundTasks';
@@ -28,8 +29,10 @@ export function SessionSwitch(): ReactElement | null {
     case 'signedIn':
       return (
         <SessionProvider session={state.session} account={state.account}>
-          <BackgroundTasks />
-          <RootNavigator />
+          <LiveBookingsProvider>
+            <BackgroundTasks />
+            <RootNavigator />
+          </LiveBookingsProvider>
         </SessionProvider>
       );
   }

@@ -27,6 +27,11 @@
       textarea {
         outline: none;
       }
+      /* On a phone, a covered screen keeps its layout. At zero height a list renders every row. */
+      #root [style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* On a phone, icons do not shrink beside long text. */
       svg {
         flex-shrink: 0;

@@ -23,7 +23,9 @@ export interface PushRegistrar {
 export function createPushRegistrar(workerId: string, services: Services): PushRegistrar {
   const { pushGateway, connectivity, localization, crashReporter } = services;
   const workerReference = doc(services.firebase.firestore, 'workers', workerId);
-  const store = createStore<{ permission: PermissionState }>(() => ({ permission: 'undetermined' }));
+  const store = createStore<{ permission: PermissionState }>(() => ({
+    permission: 'undetermined',
+  }));
   let registration: PushRegistration | null = null;
   let savedFields: object | undefined;
   let isRequestingToken = false;

@@ -108,7 +108,11 @@ test('a connection that passes nothing delays neither start-up nor a status', as
   await expect(app.getText(/^Offline\. Last updated at/)).toBeVisible();
 });
 
-test('a session that started without a connection stays signed in after reconnecting', async ({ app, page, context }) => {
+test('a session that started without a connection stays signed in after reconnecting', async ({
+  app,
+  page,
+  context,
+}) => {
   const { job } = await signInToRunningJob(app);
   await page.route(EMULATOR_URL_PATTERN, (route) => route.abort());
   await page.reload();

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useMemo } from 'react';
 import { type LoadState, useLoadState } from './useLoadState';
 import { useOverlayItems, useRefusedItems } from './useOutbox';
 import { useSyncedList } from './useSyncedList';
@@ -57,9 +57,22 @@ function useBookingLists(lists: BookingLists | undefined, minimumSyncedAt = ''):
   return { bookings, loadState: { status, syncedAt: isLoaded ? syncedAt : null } };
 }
 
+const LiveBookingsContext = createContext<BookingsResult | null>(null);
+
+/** Builds the live bookings once for all mounted screens. */
+export function LiveBookingsProvider({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <LiveBookingsContext value={useBookingLists(useSession().liveLists)}>
+      {children}
+    </LiveBookingsContext>
+  );
+}
+
 /** The bookings whose job ended in the last 14 days or ends later. */
 export function useLiveBookings(): BookingsResult {
-  return useBookingLists(useSession().liveLists);
+  const liveBookings = use(LiveBookingsContext);
+  if (!liveBookings) throw new Error('useLiveBookings was called outside LiveBookingsProvider');
+  return liveBookings;
 }
 
 /** The live bookings plus those around `month`. `loadState` tells whether `month` is complete. */
@@ -73,6 +86,7 @@ export function useBookingsWithMonth(month: string | undefined): BookingsResult 
   const monthly = useBookingLists(monthLists, month && getMinimumSyncTime(month, liveWindow));
 
   const bookings = useMemo(() => {
+    if (monthly.bookings.length === 0) return live.bookings;
     const liveJobIds = new Set(live.bookings.map(({ job }) => job.id));
     const olderBookings = monthly.bookings.filter(({ job }) => !liveJobIds.has(job.id));
     return [...olderBookings, ...live.bookings].sort(compareBookingsByStart);
@@ -85,8 +99,7 @@ export function useBooking({ jobId, month }: JobReference): {
   booking: Booking | undefined;
   loadState: LoadState;
 } {
-  const liveJobs = useSyncedList(useSession().liveLists.jobs).documents;
-  const isLiveJob = liveJobs.some((job) => job.id === jobId);
+  const isLiveJob = useLiveBookings().bookings.some(({ job }) => job.id === jobId);
   const { bookings, loadState } = useBookingsWithMonth(isLiveJob ? undefined : month);
   return { booking: bookings.find(({ job }) => job.id === jobId), loadState };
 }
