@@ -17,13 +17,13 @@ function getJobDates({ job, timeZone }: Booking): DateRange {
   };
 }
 
-function isCommitment(booking: Booking): boolean {
+function isAcceptedOrQueued(booking: Booking): boolean {
   return isActiveBooking(booking) || booking.queuedAnswer === 'accepted';
 }
 
 export function findBookingsInRange(range: DateRange, bookings: Booking[]): Booking[] {
   return bookings.filter(
-    (booking) => isCommitment(booking) && doDateRangesOverlap(range, getJobDates(booking)),
+    (booking) => isAcceptedOrQueued(booking) && doDateRangesOverlap(range, getJobDates(booking)),
   );
 }
 
@@ -36,7 +36,7 @@ export function findInvitationConflicts(
   const bookings = allBookings.filter(
     (other) =>
       other.job.id !== invitation.job.id &&
-      isCommitment(other) &&
+      isAcceptedOrQueued(other) &&
       doSpansOverlap(other.job, invitation.job),
   );
   const absence = findOverlappingAbsence(getJobDates(invitation), absences);

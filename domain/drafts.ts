@@ -68,3 +68,7 @@ export function setDraftTimes(draft: Draft | undefined, form: DraftForm): Draft 
   });
   return { timedBreaks, form };
 }
+
+export function clearDraftTimes(draft: Draft | undefined): Draft {
+  return { timedBreaks: draft?.timedBreaks ?? [] };
+}

@@ -26,7 +26,7 @@ export function listOverlayItems({ sentItems, queuedItems }: OutboxOverlay): Ove
   ];
 }
 
-function upsertDocuments<Document extends { id: string }>(
+export function upsertDocuments<Document extends { id: string }>(
   documents: Document[],
   replacements: Document[],
 ): Document[] {

@@ -18,6 +18,8 @@ export const pushDataSchema = v.object({
     'outboxReminder',
   ]),
   jobId: v.optional(idSchema),
+  /** The job's `YYYY-MM` month. A correction can concern a job outside the app's live window. */
+  month: v.optional(v.pipe(v.string(), v.regex(/^\d{4}-(0[1-9]|1[0-2])$/))),
 });
 export type PushData = v.InferOutput<typeof pushDataSchema>;
 

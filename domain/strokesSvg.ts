@@ -21,7 +21,7 @@ const PATH_ATTRIBUTE_PATTERNS = new Map([
 ]);
 
 interface Drawing {
-  /** One SVG path data string per stroke. */
+  /** SVG path data. Each string can hold several strokes. */
   paths: string[];
   width: number;
   height: number;
@@ -29,7 +29,7 @@ interface Drawing {
   strokeWidth: number;
 }
 
-/** A tap produces a path with only a move command, which draws nothing. */
+/** A tap has only move and close commands, and its dot does not count as a stroke. */
 export function hasVisibleStroke(paths: string[]): boolean {
   return paths.some((path) => DRAWING_COMMAND_PATTERN.test(path));
 }

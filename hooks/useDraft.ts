@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { useSaveLocally } from './useSaveLocally';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
-import { type Draft, endBreak, setDraftTimes, startBreak } from '@/domain/drafts';
+import { clearDraftTimes, type Draft, endBreak, setDraftTimes, startBreak } from '@/domain/drafts';
 import type { WorkedTimes } from '@/domain/primitives';
 
 export function useDrafts(): Partial<Record<string, Draft>> {
@@ -36,6 +36,6 @@ export function useDraftActions(draftId: string): DraftActions {
     startBreak: () => updateDraft(startBreak),
     endBreak: () => updateDraft(endBreak),
     saveTimes: (times) => updateDraft((draft, savedAt) => setDraftTimes(draft, { times, savedAt })),
-    clearTimes: () => updateDraft((draft) => ({ timedBreaks: draft?.timedBreaks ?? [] })),
+    clearTimes: () => updateDraft(clearDraftTimes),
   };
 }

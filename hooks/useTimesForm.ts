@@ -7,6 +7,7 @@ import { useSession } from '@/contexts/SessionContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { type Booking, getJobSummary } from '@/domain/bookings';
 import type { CrewMember } from '@/domain/crews';
+import { clearDraftTimes } from '@/domain/drafts';
 import { MAX_BREAK_COUNT } from '@/domain/limits';
 import type { OutboxAction } from '@/domain/outboxItems';
 import type { WorkedTimes } from '@/domain/primitives';
@@ -51,6 +52,12 @@ export function useTimesForm(
     };
   }
 
+  function removeSubmittedDraft(id: string): Promise<void> {
+    const isBreakTimerInUse =
+      id === booking.assignment.id && booking.assignment.state === 'started';
+    return isBreakTimerInUse ? drafts.updateRecord(id, clearDraftTimes) : drafts.removeRecord(id);
+  }
+
   function getBlockingMessage(): string | null {
     if (!areWorkedTimesValid(times)) return t('time.fixErrors');
     if (times.breaks.length > MAX_BREAK_COUNT)
@@ -80,7 +87,9 @@ export function useTimesForm(
       );
       if (changedMembers.length === 0) showToast({ kind: 'success', text: t('time.unchanged') });
       else if (!(await enqueueActions(changedMembers.map(buildAction)))) return false;
-      drafts.removeRecord(draftId).catch(crashReporter.reportError);
+      for (const id of new Set([draftId, ...members.map(({ assignment }) => assignment.id)])) {
+        removeSubmittedDraft(id).catch(crashReporter.reportError);
+      }
       return true;
     },
   };

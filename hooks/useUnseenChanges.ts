@@ -17,9 +17,11 @@ export function useUnseenChanges({ job, assignment }: Booking, isVisible: boolea
     if (!shouldMarkSeen) return;
     saveLastSeenVersion(assignment.id, job.version, services);
     // Offline, no snapshot follows the write.
-    const storedAssignment = lists.findDocument(liveLists.assignments, assignment.id);
-    if (!storedAssignment) return;
-    lists.putDocument(liveLists.assignments, { ...storedAssignment, lastSeenVersion: job.version });
+    const seenAssignments = lists
+      .getDocuments(liveLists.assignments)
+      .filter(({ id }) => id === assignment.id)
+      .map((storedAssignment) => ({ ...storedAssignment, lastSeenVersion: job.version }));
+    lists.putDocuments(liveLists.assignments, seenAssignments);
   }, [shouldMarkSeen, assignment.id, job.version, lists, liveLists, services]);
 
   return getUnseenChanges(job, versionSeenBeforeVisit);

@@ -111,6 +111,7 @@ function CrewOverview({ booking, crew, loadState }: LoadedCrew): ReactElement {
         getItemType={(item) => typeof item}
         renderItem={renderItem}
         ListHeaderComponent={header}
+        // Keeping the position would hide a banner or signature that appears above the rows.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />

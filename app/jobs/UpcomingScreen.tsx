@@ -6,10 +6,12 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { CalendarDaysIcon } from '@/components/common/icons';
 import { BookingList } from '@/components/jobs/BookingList';
 import { CurrentJobCard } from '@/components/jobs/CurrentJobCard';
+import { NotificationsBanner } from '@/components/jobs/NotificationsBanner';
 import { useAccount } from '@/contexts/SessionContext';
 import { filterByTab, findCurrentBooking, groupByWeek } from '@/domain/jobTabs';
 import { useLiveBookings } from '@/hooks/useBookings';
 import { useNow } from '@/hooks/useNow';
+import { usePushPermission } from '@/hooks/usePushPermission';
 
 export function UpcomingScreen(): ReactElement {
   const { t } = useTranslation();
@@ -17,6 +19,7 @@ export function UpcomingScreen(): ReactElement {
   const openJobScreen = useOpenJobScreen();
   const { company } = useAccount();
   const { bookings, loadState } = useLiveBookings();
+  const areNotificationsDenied = usePushPermission() === 'denied';
 
   const currentBooking = findCurrentBooking(bookings, now);
   const otherBookings = filterByTab(bookings, 'upcoming', now).filter(
@@ -26,6 +29,14 @@ export function UpcomingScreen(): ReactElement {
     t(`jobs.weeks.${group.week}`),
     ...group.bookings,
   ]);
+  const header = (
+    <>
+      {currentBooking && (
+        <CurrentJobCard booking={currentBooking} now={now} onOpenScreen={openJobScreen} />
+      )}
+      {areNotificationsDenied && <NotificationsBanner />}
+    </>
+  );
 
   return (
     <TabScreen title={t('tabs.upcoming')} loadState={loadState}>
@@ -34,11 +45,7 @@ export function UpcomingScreen(): ReactElement {
         now={now}
         loadState={loadState}
         onOpenScreen={openJobScreen}
-        header={
-          currentBooking && (
-            <CurrentJobCard booking={currentBooking} now={now} onOpenScreen={openJobScreen} />
-          )
-        }
+        header={(currentBooking !== undefined || areNotificationsDenied) && header}
         emptyState={
           !currentBooking && (
             <EmptyState

@@ -9,10 +9,14 @@ export function useOpenFromNotification(): void {
 
   useEffect(
     () =>
-      pushGateway.onOpen(({ kind, jobId }) => {
+      pushGateway.onOpen(({ kind, jobId, month }) => {
         const isAboutHours = kind === 'correction' || kind === 'hoursReminder';
         if (jobId)
-          navigation.navigate(isAboutHours ? 'TimeEntry' : 'JobDetail', { jobId }, { pop: true });
+          navigation.navigate(
+            isAboutHours ? 'TimeEntry' : 'JobDetail',
+            { jobId, month },
+            { pop: true },
+          );
         if (kind === 'absenceDecision') navigation.popTo('Tabs', { screen: 'Absences' });
         if (kind === 'outboxReminder') navigation.navigate('Outbox');
       }),

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { describeRefusal } from '@/components/outbox/describeItem';
+import { DiscardItemSheet } from '@/components/outbox/DiscardItemSheet';
 import { OutboxItemCard } from '@/components/outbox/OutboxItemCard';
 import { useFormatter } from '@/contexts/LocaleContext';
 import { getDateInZone, getMonth } from '@/domain/calendarDates';
@@ -26,19 +27,19 @@ function useRecoveryAction(item: RefusedItem): { label: string; onPress: () => v
     case 'status':
       return {
         label: t('outbox.viewJob'),
-        onPress: () => navigation.navigate('JobDetail', getJobReference(item.job)),
+        onPress: () => navigation.navigate('JobDetail', getJobReference(item.job), { pop: true }),
       };
     case 'timeEntry': {
       const params = { ...getJobReference(item.job), assignmentId: item.payload.assignmentId };
       return {
         label: t('time.viewHours'),
-        onPress: () => navigation.navigate('TimeEntry', params),
+        onPress: () => navigation.navigate('TimeEntry', params, { pop: true }),
       };
     }
     case 'noShow':
       return {
         label: t('outbox.viewCrew'),
-        onPress: () => navigation.navigate('Crew', getJobReference(item.job)),
+        onPress: () => navigation.navigate('Crew', getJobReference(item.job), { pop: true }),
       };
     case 'signature':
       return { label: t('outbox.sendAgain'), onPress: () => void enqueueActions([item]) };
@@ -60,14 +61,27 @@ export function RefusedItemCard({ item }: { item: RefusedItem }): ReactElement {
   const formatter = useFormatter();
   const { dismissRefusal } = useOutboxControls();
   const recoveryAction = useRecoveryAction(item);
+  const [isConfirmingDismissal, setConfirmingDismissal] = useState(false);
+
+  function requestDismissal(): void {
+    // The item holds the only copy of the customer's signature.
+    if (item.type === 'signature') setConfirmingDismissal(true);
+    else dismissRefusal(item);
+  }
+
   return (
-    <OutboxItemCard item={item} tone="red" {...describeRefusal(item, t, formatter)}>
-      <Button
-        variant="secondary"
-        label={t('common.dismiss')}
-        onPress={() => dismissRefusal(item)}
-      />
-      <Button variant="secondary" {...recoveryAction} />
-    </OutboxItemCard>
+    <>
+      <OutboxItemCard item={item} tone="red" {...describeRefusal(item, t, formatter)}>
+        <Button variant="secondary" label={t('common.dismiss')} onPress={requestDismissal} />
+        <Button variant="secondary" {...recoveryAction} />
+      </OutboxItemCard>
+      {isConfirmingDismissal && (
+        <DiscardItemSheet
+          item={item}
+          onConfirm={() => dismissRefusal(item)}
+          onClose={() => setConfirmingDismissal(false)}
+        />
+      )}
+    </>
   );
 }

@@ -20,7 +20,7 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onValueChange}
           hitSlop={spacing.md}

@@ -68,9 +68,9 @@ export function getCardBadge(
   t: TFunction,
   formatter: Formatter,
 ): BadgeContent {
-  const isAhead =
+  const isUpcoming =
     isOpenInvitation(booking, now) || (isActiveBooking(booking) && !hasJobEnded(booking.job, now));
-  if (isAhead && listUnseenChanges(booking).length > 0) {
+  if (isUpcoming && listUnseenChanges(booking).length > 0) {
     return { icon: PencilLineIcon, tone: 'amber', label: t('jobs.states.changed') };
   }
   return getBookingBadge(booking, now, t, formatter);

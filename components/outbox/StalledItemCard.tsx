@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DiscardItemSheet } from './DiscardItemSheet';
 import { OutboxItemCard } from './OutboxItemCard';
 import { Button } from '@/components/common/Button';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import type { OutboxItem } from '@/domain/outboxItems';
 import { useOutboxControls } from '@/hooks/useOutbox';
 
@@ -27,13 +27,8 @@ export function StalledItemCard({ item }: { item: OutboxItem }): ReactElement {
         <Button label={t('common.retry')} onPress={retrySending} />
       </OutboxItemCard>
       {isConfirmingDiscard && (
-        <ConfirmSheet
-          title={t('outbox.discardTitle')}
-          message={
-            item.type === 'timeEntry' ? t('outbox.discardHoursMessage') : t('outbox.discardMessage')
-          }
-          confirmLabel={t('outbox.confirmDiscard')}
-          isDestructive
+        <DiscardItemSheet
+          item={item}
           onConfirm={() => discardItem(item)}
           onClose={() => setConfirmingDiscard(false)}
         />

@@ -23,7 +23,7 @@ export function WorkTimer({ booking, now }: WorkTimerProps): ReactElement | null
   const { job, assignment } = booking;
   const draft = useDraft(assignment.id);
 
-  function getReading(): { value: string; caption: string } | null {
+  function getTimerDisplay(): { value: string; caption: string } | null {
     const breakStart = getRunningBreakStart(draft);
     if (breakStart && assignment.state === 'started') {
       const breakMinutes = Math.max(
@@ -44,15 +44,15 @@ export function WorkTimer({ booking, now }: WorkTimerProps): ReactElement | null
     };
   }
 
-  const reading = getReading();
-  if (!reading) return null;
+  const display = getTimerDisplay();
+  if (!display) return null;
   return (
     <View accessible style={styles.timer}>
       <AppText variant="duration" color="onPrimary">
-        {reading.value}
+        {display.value}
       </AppText>
       <AppText variant="detail" color="onPrimary">
-        {reading.caption}
+        {display.caption}
       </AppText>
     </View>
   );

@@ -20,8 +20,11 @@ export function useCalendarReconciliation(): void {
   useEffect(() => {
     if (!canReconcile) return;
     const now = clock.getNow().toISOString();
+    const links = calendarSync.links.getState();
     const events = bookings
-      .filter((booking) => isActiveBooking(booking) && booking.job.end > now)
+      .filter(isActiveBooking)
+      // A job that was shortened into the past still has a future event, which must be updated.
+      .filter(({ job }) => job.end > now || (links[job.id]?.event.end ?? job.end) > now)
       .map((booking) => [booking.job.id, buildCalendarEvent(booking)] as const);
     void calendarSync.reconcileEvents(new Map(events), shouldAdd);
   }, [canReconcile, bookings, shouldAdd, calendarSync, clock]);

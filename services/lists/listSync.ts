@@ -3,6 +3,7 @@ import { getDocsFromServer } from 'firebase/firestore';
 import { listenToList } from './listenToList';
 import type { ListStorage } from './listStorage';
 import type { ListDefinition, ListDocument, SyncedList } from './types';
+import { upsertDocuments } from '@/domain/overlay';
 import { succeedsWithin } from '@/services/async/succeedsWithin';
 import type { Unsubscribe } from '@/services/device/types';
 import { getErrorCode, RULES_DENIAL_CODE } from '@/services/firebase/getErrorCode';
@@ -27,14 +28,11 @@ export interface ListSync {
   restoreList: (definition: ListDefinition) => Promise<void>;
   /** Subscribers of the same list share one listener. */
   subscribeToList: (definition: ListDefinition) => Unsubscribe;
-  findDocument: <Document extends ListDocument>(
+  getDocuments: <Document extends ListDocument>(definition: ListDefinition<Document>) => Document[];
+  /** Adds or replaces documents of a loaded list locally, until the next server snapshot. */
+  putDocuments: <Document extends ListDocument>(
     definition: ListDefinition<Document>,
-    id: string,
-  ) => Document | undefined;
-  /** Adds or replaces a document of a loaded list locally, until the next server snapshot. */
-  putDocument: <Document extends ListDocument>(
-    definition: ListDefinition<Document>,
-    document: Document,
+    documents: Document[],
   ) => void;
   /** Restarts failed listeners. Resolves to whether the server answered for every list. */
   refreshLists: () => Promise<boolean>;
@@ -120,12 +118,12 @@ export function createListSync(
   return {
     restoreList,
     subscribeToList,
-    findDocument: (definition, id) =>
-      getList(definition).documents.find((document) => document.id === id),
-    putDocument(definition, document) {
+    getDocuments: (definition) => getList(definition).documents,
+    putDocuments(definition, newDocuments) {
       const { documents: currentDocuments, syncedAt } = getList(definition);
-      if (!syncedAt || isDisposed) return;
-      const documents = [...currentDocuments.filter(({ id }) => id !== document.id), document];
+      const isUnchanged = newDocuments.every((document) => currentDocuments.includes(document));
+      if (!syncedAt || isDisposed || isUnchanged) return;
+      const documents = upsertDocuments(currentDocuments, newDocuments);
       updateList(definition, { documents });
       void listStorage.writeList(definition, { documents, syncedAt });
     },

@@ -1,7 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 import type { OutboxAction } from '@/domain/outboxItems';
 
-const DOUBLE_TAP_INTERVAL_MS = 5000;
+const DUPLICATE_WINDOW_MS = 5000;
 
 /** Returns 0 for a payload that has no tap time. */
 function getTapTimeMs({ payload }: OutboxAction): number {
@@ -18,7 +18,7 @@ function omitTapTime({ type, payload }: OutboxAction): object {
 function hasSamePayload(action: OutboxAction, earlierAction: OutboxAction | undefined): boolean {
   return (
     earlierAction !== undefined &&
-    Math.abs(getTapTimeMs(action) - getTapTimeMs(earlierAction)) <= DOUBLE_TAP_INTERVAL_MS &&
+    Math.abs(getTapTimeMs(action) - getTapTimeMs(earlierAction)) <= DUPLICATE_WINDOW_MS &&
     isDeepEqual(omitTapTime(action), omitTapTime(earlierAction))
   );
 }

@@ -14,9 +14,9 @@ const UNREGISTER_TIMEOUT_MS = 2000;
 export interface PushRegistrar {
   store: StoreApi<{ permission: PermissionState }>;
   /** Reads the permission again, and completes or updates the registration. */
-  registerPhone: () => Promise<void>;
+  registerDevice: () => Promise<void>;
   /** Waits at most two seconds for the network. */
-  unregisterPhone: () => Promise<void>;
+  unregisterDevice: () => Promise<void>;
   dispose: () => void;
 }
 
@@ -61,7 +61,7 @@ export function createPushRegistrar(workerId: string, services: Services): PushR
     }
   }
 
-  async function registerPhone(): Promise<void> {
+  async function registerDevice(): Promise<void> {
     await readPermission();
     // Android's permission prompt triggers a foreground event, which calls this function again.
     if (!registration && !isRequestingToken) await requestToken().finally(readPermission);
@@ -82,8 +82,8 @@ export function createPushRegistrar(workerId: string, services: Services): PushR
 
   return {
     store,
-    registerPhone: () => registerPhone().catch(reportFailure),
-    async unregisterPhone() {
+    registerDevice: () => registerDevice().catch(reportFailure),
+    async unregisterDevice() {
       const requests = [pushGateway.unregister()];
       if (connectivity.isOnline()) requests.push(clearOwnToken());
       await succeedsWithin(Promise.allSettled(requests), UNREGISTER_TIMEOUT_MS);

@@ -38,7 +38,7 @@ export interface Session {
   /** Stops all listening and sending, and keeps all stored data. */
   dispose: () => void;
   /** The clean-up of a sign-out. Unsent items and drafts are kept for the next sign-in. */
-  clearPhone: () => Promise<void>;
+  clearLocalData: () => Promise<void>;
 }
 
 /** Reads only local storage, so it never waits for the network. */
@@ -79,13 +79,13 @@ export async function openSession(
   const pushRegistrar = createPushRegistrar(workerId, services);
 
   function refreshPermissions(): void {
-    void pushRegistrar.registerPhone();
+    void pushRegistrar.registerDevice();
     void calendarSync.refreshPermission();
   }
 
   function resumeAfterReconnect(isOnline: boolean): void {
     if (!isOnline) return;
-    void pushRegistrar.registerPhone();
+    void pushRegistrar.registerDevice();
     // On a phone Firestore does not observe connectivity and would wait out its backoff.
     disableNetwork(firestore)
       .then(() => enableNetwork(firestore))
@@ -95,6 +95,7 @@ export async function openSession(
   const disposers = [
     appLifecycle.onForeground(refreshPermissions),
     connectivity.onChange(resumeAfterReconnect),
+    services.pushGateway.onMessage(() => void lists.refreshLists()),
     lists.dispose,
     outbox.dispose,
     pushRegistrar.dispose,
@@ -114,11 +115,11 @@ export async function openSession(
     calendarSync,
     pushRegistrar,
     dispose: () => disposers.forEach((dispose) => dispose()),
-    async clearPhone() {
+    async clearLocalData() {
       await Promise.all([
         listStorage.removeAllLists(),
         calendarSync.reconcileEvents(new Map(), false),
-        pushRegistrar.unregisterPhone(),
+        pushRegistrar.unregisterDevice(),
         reminderScheduler.replaceReminders([]).catch(crashReporter.reportError),
       ]);
     },

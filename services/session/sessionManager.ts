@@ -69,7 +69,7 @@ export function createSessionManager(services: Services): SessionManager {
     stopSession?.();
     await removeAccount(services).catch(reportError);
     // Clearing the push token needs the worker's credentials, so Auth is signed out last.
-    await state.session.clearPhone();
+    await state.session.clearLocalData();
     await signOutOfAuth(services.firebase.auth).catch(reportError);
     setState({ status: 'signedOut', company: state.account.company, reason: reason ?? null });
   }

@@ -1,4 +1,3 @@
-import { changeJob } from '@/dev/dispatcher/jobs';
 import { expect } from '@playwright/test';
 import { dispatcher, readStoredAbsences, readStoredStatusEvents } from '../support/fixtures';
 import {
@@ -10,6 +9,7 @@ import {
 } from '../support/scenarios';
 import { test } from './appFixture';
 import type { AppDriver } from '@/dev/chromium/AppDriver';
+import { changeJob } from '@/dev/dispatcher/jobs';
 import { EMULATOR_URL_PATTERN, FIRESTORE_PORT } from '@/dev/emulatorSettings';
 
 async function signInToRunningJob(app: AppDriver) {
@@ -17,6 +17,11 @@ async function signInToRunningJob(app: AppDriver) {
   await app.signIn(scenario.company.code, scenario.worker.email, scenario.worker.password);
   await app.waitForText(scenario.job.title);
   return scenario;
+}
+
+async function restartWithoutSnapshots({ page }: AppDriver) {
+  await page.route(new RegExp(`:${FIRESTORE_PORT}/`), (route) => route.abort());
+  await page.reload();
 }
 
 async function submitPlannedTimes(app: AppDriver, jobTitle: string) {
@@ -68,8 +73,7 @@ test('sent hours stay visible after a restart when no snapshot followed them', a
   page,
 }) => {
   const { job } = await signInToRunningJob(app);
-  await page.route(new RegExp(`:${FIRESTORE_PORT}/`), (route) => route.abort());
-  await page.reload();
+  await restartWithoutSnapshots(app);
   await submitPlannedTimes(app, job.title);
   await app.waitForText('Hours sent to your dispatcher');
 
@@ -77,6 +81,22 @@ test('sent hours stay visible after a restart when no snapshot followed them', a
   await app.openJob('upcoming', job.title);
 
   await expect(app.getText('Submitted · 8 h 0 min')).toBeVisible();
+});
+
+test('a confirmed accept stays under Upcoming when no snapshot followed it', async ({
+  app,
+  page,
+}) => {
+  const { company, worker } = await createJobScenario();
+  await app.signIn(company.code, worker.email, worker.password);
+  await restartWithoutSnapshots(app);
+  await app.pressButton('Accept');
+  await app.waitForText('You’re booked');
+
+  await page.reload();
+  await app.openTab('upcoming');
+
+  await expect(app.getText('Confirmed')).toBeVisible();
 });
 
 test('hours rejected for an expired token are sent after a token refresh', async ({

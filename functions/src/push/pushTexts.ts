@@ -1,3 +1,4 @@
+import { getDateInZone, getMonth } from '@/domain/calendarDates';
 import type { Job } from '@/domain/documents';
 import { toZonedDateTime } from '@/domain/instants';
 import type { Language } from '@/domain/languages';
@@ -58,6 +59,7 @@ export function buildJobMessage(
   language: Language,
 ): PushMessage {
   const texts = PUSH_TEXTS[language];
+  const month = getMonth(getDateInZone(job.start, timeZone));
   const date = toZonedDateTime(job.start, timeZone).toLocaleString(
     { weekday: 'short', day: 'numeric', month: 'short' },
     { locale: texts.dateLocale },
@@ -65,7 +67,7 @@ export function buildJobMessage(
   return {
     title: texts.jobTitles[kind],
     body: `${job.title} · ${date}`,
-    data: { kind, jobId: job.id },
+    data: kind === 'correction' ? { kind, jobId: job.id, month } : { kind, jobId: job.id },
   };
 }
 

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { closeRunningApp, launchPhone, TestPhone } from '@/tests/support/app/testPhone';
 import {
   expectNoText,
@@ -102,15 +103,34 @@ it('opens the job of the push that launched the app', async () => {
   await expectText(job.description);
 });
 
+it('says so when a pull to refresh has no connection', async () => {
+  const phone = await launchPhone((await createWorkerScenario()).worker);
+  await phone.setOnline(false);
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  await expectText('Couldn’t refresh. Check your connection.');
+});
+
 describe('with notifications denied', () => {
   async function launchWithDeniedNotifications() {
     const phone = new TestPhone();
     phone.fakes.pushGateway.setPermission('denied');
-    const { worker } = await createWorkerScenario();
+    const { company, worker } = await createWorkerScenario();
     await phone.launchSignedIn(worker);
     await expectText('New invitations appear only when you refresh.');
-    return { phone, worker };
+    return { phone, company, worker };
   }
+
+  it('lists a new invitation after a pull to refresh, without a push', async () => {
+    const { phone, company, worker } = await launchWithDeniedNotifications();
+    await createTestAssignment(await createTestJob(company), worker);
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    await expectText('Pending');
+    expect(phone.receivedPushes).toEqual([]);
+  });
 
   it('links to the system settings', async () => {
     const { phone } = await launchWithDeniedNotifications();

@@ -11,7 +11,7 @@ import {
   openTab,
   pressButton,
 } from '@/tests/support/app/userActions';
-import { dispatcher, readStoredAssignment } from '@/tests/support/fixtures';
+import { createTestAssignment, dispatcher, readStoredAssignment } from '@/tests/support/fixtures';
 import { createJobScenario, getJobInstant } from '@/tests/support/scenarios';
 
 function expectReminderTimes(phone: TestPhone, wallTimes: string[]) {
@@ -70,6 +70,18 @@ it('keeps one calendar event through accept, Add to calendar and a new start', a
   await changeJob(dispatcher, job.id, { start: getJobInstant('10:00') });
 
   await expectCalendarStarts(phone, ['10:00']);
+});
+
+it('leaves no calendar event after declining a renewed invitation', async () => {
+  const { phone, job, worker } = await launchWithAcceptedJob();
+  await createTestAssignment(job, worker);
+  await openTab('Invitations');
+
+  await pressButton('Decline');
+  await pressButton('Decline job');
+
+  await expectText('No invitations yet');
+  await expectCalendarStarts(phone, []);
 });
 
 describe('reminders', () => {

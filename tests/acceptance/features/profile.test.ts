@@ -27,6 +27,18 @@ it('turns calendar sync off with a note when the permission is denied', async ()
   expect(screen.getByLabelText('Calendar sync')).not.toBeChecked();
 });
 
+it('shows the name, the company logo and the notification state', async () => {
+  await launchPhone(
+    await createTestWorker(await createTestCompany({ logoUrl: 'data:image/png;base64,AAAA' })),
+  );
+
+  await openTab('Profile');
+
+  await expectText('Ada Lindner');
+  await expectText('On');
+  expect(screen.getByLabelText('Test Staffing logo')).toBeOnTheScreen();
+});
+
 it('calls dispatch', async () => {
   const company = await createTestCompany({ dispatchPhone: '+49 40 555 0199' });
   const phone = await launchPhone(await createTestWorker(company));

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { deactivateWorker } from '@/dev/dispatcher/workers';
 import { AUTH_PORT, LOOPBACK_HOST, PROJECT_ID } from '@/dev/emulatorSettings';
 import { openCredentialsStep } from '@/tests/support/app/appStates';
@@ -35,6 +35,16 @@ it('shows the company name as text when there is no logo', async () => {
   await openCredentialsStep(await createTestCompany());
 
   expect(screen.getByRole('heading', { name: 'Test Staffing' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Test Staffing logo')).toBeNull();
+});
+
+it('leaves only the company name when the logo fails to load', async () => {
+  await openCredentialsStep(await createTestCompany({ logoUrl: 'data:image/png;base64,AAAA' }));
+
+  fireEvent(screen.getByLabelText('Test Staffing logo'), 'error', {
+    nativeEvent: { error: 'Invalid image' },
+  });
+
   expect(screen.queryByLabelText('Test Staffing logo')).toBeNull();
 });
 

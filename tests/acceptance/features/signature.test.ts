@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { openCrewWithAllEntries } from '@/tests/support/app/appStates';
 import { launchPhone } from '@/tests/support/app/testPhone';
 import {
+  collectSignature,
   drawOnPad,
   expectText,
   openCrew,
@@ -17,6 +18,7 @@ import {
 import {
   ACCEPTED,
   createCrewScenario,
+  createJobScenario,
   getJobInstant,
   PLANNED_TIMES,
   waitForTimeEntry,
@@ -77,6 +79,26 @@ it('locks the hours on screen when a member resubmits during the signing', async
   await pressButton('Confirm');
 
   expect(await waitForTimeEntry(memberAssignment, 'locked')).toMatchObject(PLANNED_TIMES);
+});
+
+it('sends a refused signature again once the missing hours exist', async () => {
+  const { company, worker, job, assignment } = await createJobScenario({
+    ...ACCEPTED,
+    isTeamLead: true,
+  });
+  await createTestTimeEntry(assignment, PLANNED_TIMES);
+  const phone = await launchPhone(worker);
+  await openCrew(job.title);
+  await phone.setOnline(false);
+  await collectSignature();
+  const lateMember = await createTestAssignment(job, await createTestWorker(company), ACCEPTED);
+  await phone.setOnline(true);
+  await pressButton('1 update was not accepted');
+
+  await createTestTimeEntry(lateMember, PLANNED_TIMES);
+  await pressButton('Send again');
+
+  expect(await waitForTimeEntry(assignment, 'locked')).toMatchObject(PLANNED_TIMES);
 });
 
 it('closes a job of 25 members in five taps', async () => {
