@@ -1,4 +1,3 @@
-import { LiveBookingsProvider } from '@/hooks/useBookings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackgroundTasks } from './BackgroundTasks';
@@ -8,6 +7,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { LogOutIcon } from '@/components/common/icons';
 import { SessionProvider } from '@/contexts/SessionContext';
 import { useSessionState } from '@/hooks/useAuthentication';
+import { LiveBookingsProvider } from '@/hooks/useBookings';
 
 export function SessionSwitch(): ReactElement | null {
   const { t } = useTranslation();
