@@ -15,6 +15,7 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 const sharedOptions = {
+  setupFilesAfterEnv: ['<rootDir>/tests/support/closeAdminClients.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist', '<rootDir>/(dev/)?functions/lib'],
 };
