@@ -87,7 +87,6 @@ async function seedCorrectedJob(context: SeedContext): Promise<Job> {
 
 export async function seedPastJobs(context: SeedContext): Promise<PastJobs> {
   const { mara, deniz, priya } = context.workers;
-  // Sequential, because simultaneous signature transactions block each other in the emulator.
   for (const shift of SIGNED_SHIFTS) await seedSignedJob(context, shift, [mara]);
   return {
     readyToSign: await seedJobReadyToSign(context),

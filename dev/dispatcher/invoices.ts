@@ -1,6 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { isConfirmed } from '@/domain/assignments';
 import { type Job, timeEntrySchema } from '@/domain/documents';
+import { runTransaction } from '@/functions/src/firestore/conflicts';
 import { parseDocument } from '@/functions/src/firestore/snapshots';
 import isDeepEqual from 'fast-deep-equal';
 import type { Dispatcher } from './connection';
@@ -45,7 +46,7 @@ function markAsInvoiced(
   const entryRefs = entries.map(({ id }) => firestore.doc(`timeEntries/${id}`));
   const assignmentRefs = entries.map(({ id }) => firestore.doc(`assignments/${id}`));
 
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const jobSnapshot = await transaction.get(firestore.doc(`jobs/${job.id}`));
     const assignmentSnapshots = await transaction.getAll(...assignmentRefs);
     const entrySnapshots = await transaction.getAll(...entryRefs);

@@ -6,8 +6,10 @@ import {
   sendOwnHours,
   sendSignature,
 } from '../support/callables';
+import { runDuringWrites } from '../support/concurrentWrites';
 import {
   AFTER_JOB,
+  firestore,
   readCompanyDocuments,
   readFields,
   readRevisions,
@@ -122,6 +124,14 @@ describe('saveSignature', () => {
     ['markup other than paths', { strokesSvg: STROKES_SVG.replace('</svg>', '<script/></svg>') }],
   ])('refuses %s', async (_, overrides) => {
     expect(await getOutcome(sendSignature(teamLead, [member], overrides))).toBe('invalidRequest');
+  });
+
+  it("is applied while the leader's assignment is being written", async () => {
+    const assignmentRef = firestore.doc(`assignments/${teamLead.id}`);
+
+    const response = runDuringWrites(assignmentRef, () => sendSignature(teamLead, [member]));
+
+    expect(await getOutcome(response)).toBe('applied');
   });
 
   it('revises and locks the largest crew in one request', async () => {

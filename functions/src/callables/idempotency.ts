@@ -8,7 +8,7 @@ import type {
   WriteBatch,
 } from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
-import { isAlreadyExistsError, retryOnConflict } from '../firestore/conflicts';
+import { isAlreadyExistsError, retryOnConflict, runTransaction } from '../firestore/conflicts';
 import { parseDocument } from '../firestore/snapshots';
 import { createRefusal } from './refusals';
 
@@ -68,16 +68,13 @@ async function applyOnce<Request, Writer extends DocumentWriter>(
   writer.create(receiptRef, { companyId: caller.companyId, appliedAt: now.toISOString() });
 }
 
-/**
- * `operation.apply` must read through the transaction sequentially. When contention aborts a
- * transaction, a parallel read fails with an error that the SDK does not retry.
- */
+/** `operation.apply` must read through the transaction whatever its writes depend on. */
 export async function applyInTransaction<Request>(
   dependencies: Dependencies,
   operation: Operation<Request, Transaction>,
 ): Promise<void> {
   try {
-    await dependencies.firestore.runTransaction((transaction) =>
+    await runTransaction(dependencies.firestore, (transaction) =>
       applyOnce(dependencies, operation, transaction, transaction),
     );
   } catch (error) {

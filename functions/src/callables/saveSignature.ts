@@ -18,21 +18,28 @@ import { applyInTransaction, type RequestContext } from './idempotency';
 import { createRefusal } from './refusals';
 import { appendRevision, writeTimeEntry } from './timeEntryWrites';
 
+/**
+ * The query runs outside the transaction and only finds the documents to lock. A locking query
+ * deadlocks with a trigger that writes the leader's assignment, which is locked already.
+ */
 async function readCrewRecords(
   transaction: Transaction,
   context: RequestContext<SaveSignatureRequest>,
 ): Promise<CrewRecords> {
   const { firestore, request, caller } = context;
   const job = { id: request.jobId, companyId: caller.companyId };
-  const [assignments] = await Promise.all([
-    transaction.get(queryByJob(firestore, 'assignments', job).where('answer', '==', 'accepted')),
+  const [{ docs: members }] = await Promise.all([
+    queryByJob(firestore, 'assignments', job).where('answer', '==', 'accepted').select().get(),
     // Refuses a job of another company.
     readJob(context, job.id),
   ]);
-  const timeEntries = await transaction.get(queryByJob(firestore, 'timeEntries', job));
+  const [assignments, timeEntries] = await Promise.all([
+    transaction.getAll(...members.map(({ ref }) => ref)),
+    transaction.getAll(...members.map(({ id }) => firestore.doc(`timeEntries/${id}`))),
+  ]);
   return {
-    assignments: parseOrSkipDocuments(assignmentSchema, assignments.docs),
-    timeEntries: parseOrSkipDocuments(timeEntrySchema, timeEntries.docs),
+    assignments: parseOrSkipDocuments(assignmentSchema, assignments),
+    timeEntries: parseOrSkipDocuments(timeEntrySchema, timeEntries),
   };
 }
 

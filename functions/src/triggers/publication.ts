@@ -10,7 +10,7 @@ import {
 } from '@/domain/documents';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import { retryOnConflict } from '../firestore/conflicts';
+import { retryOnConflict, runTransaction } from '../firestore/conflicts';
 import { hasFieldValues, parseOrSkipDocument } from '../firestore/snapshots';
 
 type AssignmentKey = Pick<Assignment, 'jobId' | 'workerId'>;
@@ -76,7 +76,7 @@ export async function unpublishAssignment(
 ): Promise<void> {
   const assignmentRef = firestore.doc(`assignments/${getAssignmentId(jobId, workerId)}`);
   const jobRef = firestore.doc(`jobs/${jobId}`);
-  await firestore.runTransaction(async (transaction) => {
+  await runTransaction(firestore, async (transaction) => {
     // The job is read without a lock, so simultaneous deletions do not block each other.
     const [assignment, job] = await Promise.all([transaction.get(assignmentRef), jobRef.get()]);
     if (assignment.exists || !job.exists) return;
