@@ -5,15 +5,19 @@ import { instantSchema, workedTimesSchema } from './primitives';
 /** The minute can advance between rendering the form and saving it. */
 const MAX_FORM_LAG_MINUTES = 1;
 
+const formSchema = v.object({ times: workedTimesSchema, savedAt: instantSchema });
+export type DraftForm = v.InferOutput<typeof formSchema>;
+
 /** The unsent hours of one assignment, stored only on the phone. */
 export const draftSchema = v.object({
   /** Recorded by the break timer. A null `end` marks the running break. */
   timedBreaks: v.array(v.object({ start: instantSchema, end: v.nullable(instantSchema) })),
   /** The contents of the time entry form. */
-  form: v.optional(v.object({ times: workedTimesSchema, savedAt: instantSchema })),
+  form: v.optional(formSchema),
+  /** The form as it was last submitted before Finished. */
+  submission: v.optional(formSchema),
 });
 export type Draft = v.InferOutput<typeof draftSchema>;
-export type DraftForm = NonNullable<Draft['form']>;
 
 export function getRunningBreakStart(draft: Draft | undefined): string | undefined {
   return draft?.timedBreaks.find((timedBreak) => timedBreak.end === null)?.start;
@@ -66,9 +70,21 @@ export function setDraftTimes(draft: Draft | undefined, form: DraftForm): Draft 
       end: savedBreak.end < form.savedAt ? savedBreak.end : form.savedAt,
     };
   });
-  return { timedBreaks, form };
+  return { ...draft, timedBreaks, form };
 }
 
 export function clearDraftTimes(draft: Draft | undefined): Draft {
-  return { timedBreaks: draft?.timedBreaks ?? [] };
+  return { timedBreaks: draft?.timedBreaks ?? [], submission: draft?.submission };
+}
+
+/** Clears the form and keeps the break timer, because the shift may still be running. */
+export function recordSubmission(draft: Draft | undefined, submission: DraftForm): Draft {
+  return { ...clearDraftTimes(draft), submission };
+}
+
+/** True when everything that `draft` holds was submitted before `instant`. */
+export function wasSubmittedBefore(draft: Draft, instant: string): boolean {
+  const { form, submission, timedBreaks } = draft;
+  if (form || !submission || submission.savedAt >= instant) return false;
+  return timedBreaks.every(({ start, end }) => (end ?? start) <= submission.savedAt);
 }

@@ -1,4 +1,4 @@
-import { type Draft, endBreak, setDraftTimes, startBreak } from './drafts';
+import { type Draft, endBreak, recordSubmission, setDraftTimes, startBreak } from './drafts';
 import type { WorkedTimes } from './primitives';
 import { getPrefill, getWorkedMinutes } from './timePrefill';
 import { getNetMinutes, validateWorkedTimes } from './workedTimes';
@@ -83,6 +83,39 @@ describe('getPrefill without a saved form', () => {
     expect(getPrefill({ ...INPUTS, ...buildTaps('08:00', '17:00'), entry })).toEqual({
       source: 'entryAndStatuses',
       times: buildTimes('08:00', '17:00'),
+    });
+  });
+});
+
+describe('getPrefill for hours that were submitted offline at 11:00 and arrived at 17:30', () => {
+  const draft = recordSubmission(undefined, {
+    times: PLANNED_TIMES,
+    savedAt: buildInstant('11:00'),
+  });
+  const entry = { ...PLANNED_TIMES, updatedAt: buildInstant('17:30') };
+
+  it('applies a Finished that was tapped in between', () => {
+    expect(getPrefill({ ...INPUTS, ...buildTaps('08:00', '17:00'), draft, entry })).toEqual({
+      source: 'entryAndStatuses',
+      times: buildTimes('08:00', '17:00'),
+    });
+  });
+
+  it('adds a break that was timed in between', () => {
+    const timedBreaks = [buildSpan('12:00', '12:30')];
+
+    const { times } = getPrefill({ ...INPUTS, draft: { ...draft, timedBreaks }, entry });
+
+    expect(times.breaks).toEqual(timedBreaks);
+  });
+
+  it('prefers an entry that has replaced them since', () => {
+    const times = buildTimes('07:30', '16:30');
+    const inputs = { ...INPUTS, ...buildTaps('08:00', '17:00'), draft };
+
+    expect(getPrefill({ ...inputs, entry: { ...entry, ...times } })).toEqual({
+      source: 'entry',
+      times,
     });
   });
 });

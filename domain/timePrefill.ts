@@ -30,12 +30,14 @@ export interface Prefill {
   source: PrefillSource;
 }
 
+type SubmittedTimes = WorkedTimes & { updatedAt: string };
+
 interface PrefillInputs {
   plannedSpan: TimeSpan;
   startedAt?: string;
   finishedAt?: string;
   draft?: Draft;
-  entry?: WorkedTimes & { updatedAt: string };
+  entry?: SubmittedTimes;
   now: Date;
 }
 
@@ -90,16 +92,21 @@ function prefillFromDraft(inputs: PrefillInputs, form: DraftForm): Prefill {
   return { times, source: areWorkedTimesEqual(times, form.times) ? 'draft' : 'draftAndStatuses' };
 }
 
+function prefillFromEntry(inputs: PrefillInputs, entry: SubmittedTimes): Prefill {
+  const submission = inputs.draft?.submission;
+  // `updatedAt` is the time of arrival on the server, which can follow taps that were made offline.
+  const form =
+    submission && areWorkedTimesEqual(submission.times, entry)
+      ? submission
+      : { times: entry, savedAt: entry.updatedAt };
+  const { times, source } = prefillFromDraft(inputs, form);
+  return { times, source: source === 'draft' ? 'entry' : 'entryAndStatuses' };
+}
+
 /** The times that the form opens with: a draft, the submitted entry, the statuses or the plan. */
 export function getPrefill(inputs: PrefillInputs): Prefill {
   if (inputs.draft?.form) return prefillFromDraft(inputs, inputs.draft.form);
-  if (inputs.entry) {
-    const { times, source } = prefillFromDraft(inputs, {
-      times: inputs.entry,
-      savedAt: inputs.entry.updatedAt,
-    });
-    return { times, source: source === 'draft' ? 'entry' : 'entryAndStatuses' };
-  }
+  if (inputs.entry) return prefillFromEntry(inputs, inputs.entry);
   return prefillFromStatuses(inputs);
 }
 

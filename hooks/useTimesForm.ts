@@ -7,7 +7,7 @@ import { useSession } from '@/contexts/SessionContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { type Booking, getJobSummary } from '@/domain/bookings';
 import type { CrewMember } from '@/domain/crews';
-import { clearDraftTimes } from '@/domain/drafts';
+import { recordSubmission } from '@/domain/drafts';
 import { MAX_BREAK_COUNT } from '@/domain/limits';
 import type { OutboxAction } from '@/domain/outboxItems';
 import type { WorkedTimes } from '@/domain/primitives';
@@ -35,7 +35,7 @@ export function useTimesForm(
   prefilledTimes: WorkedTimes,
 ): TimesForm {
   const { t } = useTranslation();
-  const { crashReporter } = useServices();
+  const { clock, crashReporter } = useServices();
   const { drafts } = useSession();
   const showToast = useShowToast();
   const draftActions = useDraftActions(draftId);
@@ -52,10 +52,11 @@ export function useTimesForm(
     };
   }
 
-  function removeSubmittedDraft(id: string): Promise<void> {
-    const isBreakTimerInUse =
-      id === booking.assignment.id && booking.assignment.state === 'started';
-    return isBreakTimerInUse ? drafts.updateRecord(id, clearDraftTimes) : drafts.removeRecord(id);
+  function closeSubmittedDraft(id: string): Promise<void> {
+    const canTapsFollow = id === booking.assignment.id && booking.assignment.state !== 'finished';
+    if (!canTapsFollow) return drafts.removeRecord(id);
+    const submission = { times, savedAt: clock.getNow().toISOString() };
+    return drafts.updateRecord(id, (draft) => recordSubmission(draft, submission));
   }
 
   function getBlockingMessage(): string | null {
@@ -88,7 +89,7 @@ export function useTimesForm(
       if (changedMembers.length === 0) showToast({ kind: 'success', text: t('time.unchanged') });
       else if (!(await enqueueActions(changedMembers.map(buildAction)))) return false;
       for (const id of new Set([draftId, ...members.map(({ assignment }) => assignment.id)])) {
-        removeSubmittedDraft(id).catch(crashReporter.reportError);
+        closeSubmittedDraft(id).catch(crashReporter.reportError);
       }
       return true;
     },

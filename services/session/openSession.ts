@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import * as v from 'valibot';
 import type { Account } from './accountStorage';
+import { removeSubmittedDrafts } from './removeSubmittedDrafts';
 import { restoreDraft } from './restoreDraft';
 import { type Draft, draftSchema } from '@/domain/drafts';
 import { getLiveWindow, type JobWindow } from '@/domain/jobWindows';
@@ -102,6 +103,7 @@ export async function openSession(
   ];
   refreshPermissions();
   void listStorage.removeExpiredLists();
+  removeSubmittedDrafts(drafts, liveWindow.from).catch(crashReporter.reportError);
 
   return {
     scope,

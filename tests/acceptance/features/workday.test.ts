@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { cancelJob } from '@/dev/dispatcher/jobs';
 import type { Assignment } from '@/domain/documents';
-import { TestPhone } from '@/tests/support/app/testPhone';
+import { addMilliseconds, HOUR_MS } from '@/domain/instants';
+import { openTimeEntry } from '@/tests/support/app/appStates';
+import { launchPhone, TestPhone } from '@/tests/support/app/testPhone';
 import {
   expectNoText,
   expectText,
@@ -14,6 +16,7 @@ import {
   createJobScenario,
   getJobInstant,
   getJobSpan,
+  getRunningSpan,
   waitForTimeEntry,
 } from '@/tests/support/scenarios';
 
@@ -115,6 +118,47 @@ describe('from the opened app', () => {
     await expectText('No upcoming jobs');
     await openTab('Past');
     await expectText('Hours missing');
+  });
+});
+
+describe('after hours were submitted during the shift', () => {
+  it('keeps the break timer running', async () => {
+    const { phone, job, assignment } = await launchAndStartWork();
+    phone.setTime(getJobInstant('12:00'));
+    await pressButton('Start break');
+    await expectText('on break');
+    await openTimeEntry(job);
+
+    await pressButton('Submit');
+    await waitForTimeEntry(assignment);
+    await phone.launchApp();
+
+    await expectText('on break');
+  });
+
+  it('offers a Finished that was tapped before the hours reached the server', async () => {
+    const span = getRunningSpan(240);
+    const { worker, job, assignment } = await createJobScenario(
+      { answer: 'accepted', state: 'started' },
+      span,
+    );
+    const phone = await launchPhone(worker);
+    await phone.setOnline(false);
+    phone.setTime(addMilliseconds(span.start, HOUR_MS));
+    await openTimeEntry(job);
+    await pressButton('Submit');
+    await pressButton('Status');
+    phone.setTime(addMilliseconds(span.start, 3 * HOUR_MS));
+    await pressButton('Finished');
+    await expectText(/^You tapped more after submitting/);
+
+    await phone.setOnline(true);
+    await waitForTimeEntry(assignment);
+    await phone.launchApp();
+    await openTimeEntry(job);
+
+    await expectText(/^You tapped more after submitting/);
+    await expectText('3 h 0 min');
   });
 });
 
