@@ -109,3 +109,20 @@ it('preselects the members who have arrived and have no entry', async () => {
   expect(await screen.findByRole('checkbox', { name: 'Tom Berg' })).toBeChecked();
   expect(screen.getByRole('checkbox', { name: 'Ada Lindner' })).not.toBeChecked();
 });
+
+it('replaces a member’s draft by the times that were submitted for several', async () => {
+  const { worker, job } = await createCrewScenario({}, { ...ACCEPTED, state: 'arrived' });
+  await launchPhone(worker);
+  await openCrew(job.title);
+  await pressButton('Tom Berg');
+  await pressButton('Edit time');
+  await pickTimes('09:00', '12:00');
+  await pressButton('Save draft');
+
+  await pressButton('Same times for several');
+  await pressButton('Submit for 1');
+  await pressButton('Tom Berg');
+  await pressButton('Edit time');
+
+  expect(await screen.findByRole('button', { name: 'End time: 16:30' })).toBeOnTheScreen();
+});

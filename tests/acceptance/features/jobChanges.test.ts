@@ -58,6 +58,19 @@ it('keeps a withdrawn job under Upcoming and removes its calendar event', async 
   await expectCalendarStarts(phone, []);
 });
 
+it('updates the calendar event of a job that is shortened into the past', async () => {
+  const { phone, job } = await launchWithAcceptedJob();
+  phone.setTime(getJobInstant('13:00'));
+
+  await changeJob(dispatcher, job.id, { end: getJobInstant('12:00') });
+
+  await waitFor(() =>
+    expect([...phone.fakes.calendar.eventsById.values()]).toMatchObject([
+      { end: getJobInstant('12:00') },
+    ]),
+  );
+});
+
 it('keeps one calendar event through accept, Add to calendar and a new start', async () => {
   const { worker, job } = await createJobScenario();
   const phone = await launchPhone(worker);

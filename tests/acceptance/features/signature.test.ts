@@ -31,6 +31,23 @@ async function openSignature(signerName: string) {
   return scenario;
 }
 
+/** A member joins while the leader collects the signature offline. Ends on the Outbox screen. */
+async function openRefusedSignature() {
+  const { company, worker, job, assignment } = await createJobScenario({
+    ...ACCEPTED,
+    isTeamLead: true,
+  });
+  await createTestTimeEntry(assignment, PLANNED_TIMES);
+  const phone = await launchPhone(worker);
+  await openCrew(job.title);
+  await phone.setOnline(false);
+  await collectSignature();
+  const lateMember = await createTestAssignment(job, await createTestWorker(company), ACCEPTED);
+  await phone.setOnline(true);
+  await pressButton('1 update was not accepted');
+  return { assignment, lateMember };
+}
+
 it('names whose hours are missing', async () => {
   const { worker, job, assignment } = await createCrewScenario();
   await createTestTimeEntry(assignment, PLANNED_TIMES);
@@ -82,23 +99,20 @@ it('locks the hours on screen when a member resubmits during the signing', async
 });
 
 it('sends a refused signature again once the missing hours exist', async () => {
-  const { company, worker, job, assignment } = await createJobScenario({
-    ...ACCEPTED,
-    isTeamLead: true,
-  });
-  await createTestTimeEntry(assignment, PLANNED_TIMES);
-  const phone = await launchPhone(worker);
-  await openCrew(job.title);
-  await phone.setOnline(false);
-  await collectSignature();
-  const lateMember = await createTestAssignment(job, await createTestWorker(company), ACCEPTED);
-  await phone.setOnline(true);
-  await pressButton('1 update was not accepted');
+  const { assignment, lateMember } = await openRefusedSignature();
 
   await createTestTimeEntry(lateMember, PLANNED_TIMES);
   await pressButton('Send again');
 
   expect(await waitForTimeEntry(assignment, 'locked')).toMatchObject(PLANNED_TIMES);
+});
+
+it('asks before a refused signature is dismissed', async () => {
+  await openRefusedSignature();
+
+  await pressButton('Dismiss');
+
+  await expectText('Discard this update?');
 });
 
 it('closes a job of 25 members in five taps', async () => {
