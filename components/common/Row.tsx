@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', minWidth: 120 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', minWidth: 128 },
 });
