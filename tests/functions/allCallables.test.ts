@@ -25,6 +25,8 @@ import {
 import type { Assignment } from '@/domain/documents';
 import { REFUSAL_REASONS } from '@/domain/refusals';
 import { getCompanyByCode } from '@/functions/src/callables/getCompanyByCode';
+import { applyOptimistically } from '@/functions/src/callables/idempotency';
+import { createRefusal } from '@/functions/src/callables/refusals';
 
 /** A stored situation in which `send` succeeds. */
 interface Scenario {
@@ -193,6 +195,22 @@ describe('a repeated request', () => {
     ];
 
     expect(await Promise.all(responses.map(getOutcome))).toEqual(['applied', 'applied']);
+  });
+
+  it('succeeds when a rule refuses it because the original has just been committed', async () => {
+    const { member } = await storeCrew();
+    const dependencies = createDependencies();
+    const request = { callerId: member.workerId, requestId: randomUUID() };
+
+    const response = applyOptimistically(dependencies, {
+      request,
+      async apply() {
+        await applyOptimistically(dependencies, { request, apply: () => Promise.resolve() });
+        throw createRefusal('jobFilled', `assignment ${member.id}`);
+      },
+    });
+
+    expect(await getOutcome(response)).toBe('applied');
   });
 
   it('succeeds while the original transaction is still in flight', async () => {

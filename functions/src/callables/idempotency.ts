@@ -43,6 +43,10 @@ interface Operation<Request, Writer> {
   apply: (writer: Writer, context: RequestContext<Request>) => Promise<void>;
 }
 
+function getReceiptRef(firestore: Firestore, request: RequestIdentity): DocumentReference {
+  return firestore.doc(`workers/${request.callerId}/requests/${request.requestId}`);
+}
+
 /** A receipt is committed with the writes, so a repeated request succeeds and changes nothing. */
 async function applyOnce<Request, Writer extends DocumentWriter>(
   { firestore, getNow }: Dependencies,
@@ -51,7 +55,7 @@ async function applyOnce<Request, Writer extends DocumentWriter>(
   writer: Writer,
 ): Promise<void> {
   const callerRef = firestore.doc(`workers/${request.callerId}`);
-  const receiptRef = callerRef.collection('requests').doc(request.requestId);
+  const receiptRef = getReceiptRef(firestore, request);
   const targetRefs = targetPath ? [firestore.doc(targetPath)] : [];
   const [callerSnapshot, receipt, target] = await reader.getAll(
     callerRef,
@@ -90,9 +94,16 @@ export async function applyOptimistically<Request>(
   operation: Operation<Request, WriteBatch>,
 ): Promise<void> {
   const { firestore } = dependencies;
-  await retryOnConflict(async () => {
-    const batch = firestore.batch();
-    await applyOnce(dependencies, operation, firestore, batch);
-    await batch.commit();
-  });
+  try {
+    await retryOnConflict(async () => {
+      const batch = firestore.batch();
+      await applyOnce(dependencies, operation, firestore, batch);
+      await batch.commit();
+    });
+  } catch (error) {
+    // Without locks, the original of a repeated request can commit after the receipt was read. A
+    // rule then sees its effect: a repeated accept finds the last slot taken by its own worker.
+    const receipt = await getReceiptRef(firestore, operation.request).get();
+    if (!receipt.exists) throw error;
+  }
 }
