@@ -15,7 +15,6 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 const sharedOptions = {
-  setupFilesAfterEnv: ['<rootDir>/tests/support/closeAdminClients.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist', '<rootDir>/(dev/)?functions/lib'],
 };
@@ -47,6 +46,8 @@ module.exports = {
   testTimeout: 90_000,
   // Tests spend much of their time waiting for the emulators, so two workers also suit two cores.
   maxWorkers: 2,
+  // A worker with a larger heap can take longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     {
       ...sharedOptions,
