@@ -3,7 +3,7 @@ import type { Assignment, Signature, TimeEntry } from './documents';
 import { buildTimeEntry } from './timeEntries';
 import { areWorkedTimesEqual } from './workedTimes';
 
-/** All assignments and time entries of one job. */
+/** One job's assignments and time entries, including at least those of its confirmed members. */
 export interface CrewRecords {
   assignments: Assignment[];
   timeEntries: TimeEntry[];

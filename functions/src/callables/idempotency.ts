@@ -72,7 +72,7 @@ async function applyOnce<Request, Writer extends DocumentWriter>(
   writer.create(receiptRef, { companyId: caller.companyId, appliedAt: now.toISOString() });
 }
 
-/** `operation.apply` must read through the transaction whatever its writes depend on. */
+/** Locks the caller, the target and each document that `operation.apply` reads transactionally. */
 export async function applyInTransaction<Request>(
   dependencies: Dependencies,
   operation: Operation<Request, Transaction>,
